@@ -1,0 +1,43 @@
+export default {
+  tagline: '출퇴근은 빠짐없이, 급여는 1원까지.',
+  signIn: {
+    title: '로그인',
+    intro: '처음이신가요? 인증번호로 바로 가입돼요.',
+    email: '이메일',
+    sendCode: '인증번호 받기',
+    codeTitle: '이메일을 확인해 주세요',
+    codeSent: '{{email}} 주소로 6자리 인증번호를 보냈어요. 10분 동안 쓸 수 있어요.',
+    code: '인증번호',
+    resend: '인증번호 다시 받기',
+    resent: '새 인증번호를 보냈어요',
+    changeEmail: '다른 주소 사용',
+  },
+  welcome: {
+    title: '당번에 오신 것을 환영해요',
+    role: '당번을 어떻게 쓰실 건가요?',
+    ownerHint: '매장을 운영해요: 채용, 근무표, 급여 정산',
+    workerHint: '아르바이트를 해요: 근무 일정, 출퇴근, 내 급여',
+    name: '이름',
+    birthDate: '생년월일',
+    birthDateHint: '18세 미만 근로 제한 안내와 실업급여 계산에 쓰여요.',
+    submit: '시작하기',
+  },
+  signOut: '로그아웃',
+  mail: {
+    subject: '당번 로그인 인증번호',
+    text: '당번 로그인 인증번호: {{code}}\n\n10분 동안 한 번만 쓸 수 있어요. 요청한 적이 없다면 이 메일을 무시해 주세요.',
+  },
+  validation: {
+    code: '이메일로 받은 6자리 숫자를 입력해 주세요.',
+    role: '사장님 또는 직원을 선택해 주세요.',
+  },
+  errors: {
+    wrongCode: '인증번호가 맞지 않아요. 가장 최근 메일을 확인해 주세요.',
+    expiredCode: '더 이상 쓸 수 없는 인증번호예요. 새로 받아 주세요.',
+    tooManyCodes: '한 시간에 5번까지 받을 수 있어요. 최근 인증번호를 쓰거나 잠시 후 시도해 주세요.',
+    mailFailed: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
+    roleLocked: '매장, 지원 내역, 근무 이력이 있으면 역할을 바꿀 수 없어요.',
+    futureBirthDate: '생년월일은 오늘 이후일 수 없어요.',
+    profileIncomplete: '먼저 역할과 이름을 입력해 주세요.',
+  },
+};

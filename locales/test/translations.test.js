@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import en from '../en/index.js';
+import { formatsByLanguage, getTranslator } from '../index.js';
+import ko from '../ko/index.js';
+
+/** Korean has one plural form, so `_one` keys exist only in English. */
+function listKeys(resource, prefix = '') {
+  return Object.entries(resource)
+    .flatMap(([key, value]) =>
+      typeof value === 'string' ? [prefix + key] : listKeys(value, `${prefix}${key}.`),
+    )
+    .filter((key) => !key.endsWith('_one'))
+    .sort();
+}
+
+test('English and Korean define the same keys', () => {
+  assert.deepEqual(listKeys(ko), listKeys(en));
+});
+
+test('an interpolated value is not interpreted as a template', () => {
+  const name = '$t(common.appName) {{storeName}} <b>';
+  const text = getTranslator('en')('hiring.notifications.applied.body', { name, storeName: 'Moa' });
+  assert.equal(text, `${name} applied to Moa.`);
+});
+
+for (const [format, value, english, korean] of [
+  ['won', 40_000, '₩40,000', '40,000원'],
+  ['won', -6470, '−₩6,470', '−6,470원'],
+  ['duration', 0, '0 h', '0시간'],
+  ['duration', 20, '20 min', '20분'],
+  ['duration', 810, '13 h 30 min', '13시간 30분'],
+  ['day', '2027-03-08', 'Mon, Mar 8', '3월 8일 (월)'],
+  ['dateTime', '2027-03-07T15:30:00Z', 'Mar 8 00:30', '3월 8일 00:30'],
+]) {
+  test(`format ${format} renders ${value}`, () => {
+    assert.equal(formatsByLanguage.en[format](value), english);
+    assert.equal(formatsByLanguage.ko[format](value), korean);
+  });
+}

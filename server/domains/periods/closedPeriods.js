@@ -1,0 +1,11 @@
+import { ApiError } from '../../http/ApiError.js';
+import { findClosedPeriod } from './queries.js';
+
+/** Pass as `to` for a change that applies from a date onwards, such as a new wage. */
+export const UNBOUNDED_DATE = '9999-12-31';
+
+/** Call inside `db.write`, before a change that would alter pay on the dates `from` through `to`. */
+export function assertPeriodOpen(db, storeId, from, to = from) {
+  const period = findClosedPeriod(db, storeId, from, to);
+  if (period) throw new ApiError(409, 'common.periodClosed', period);
+}
