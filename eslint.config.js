@@ -68,7 +68,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['server/**', 'dev/**', 'test/**', '*/test/**', '**/*.config.js'],
+    files: ['server/**', 'dev/**', 'test/**', '*/test/**', '**/*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },

@@ -29,6 +29,12 @@ export default {
     withholding3_3: '3.3% withholding',
     fourInsurances: 'Four insurances',
   },
+  location: {
+    denied: 'Location permission is off.',
+    timeout: 'Your location did not arrive in time.',
+    unavailable: 'Location is switched off or unavailable.',
+  },
+  openPicker: 'Choose: {{label}}',
   tabs: {
     home: 'Home',
     schedule: 'Schedule',
@@ -42,7 +48,7 @@ export default {
     offlineTitle: 'You are offline',
     offlineBody: 'This loads as soon as you are connected again.',
     offlineStrip: 'Offline. Showing what was last saved.',
-    refreshFailed: 'Showing what was last saved. {{reason}}',
+    unreachableStrip: 'Cannot reach the server. Showing what was last saved.',
     unsentChecks_one: '{{count}} check waiting to be sent',
     unsentChecks_other: '{{count}} checks waiting to be sent',
     notFoundTitle: 'There is no such page',
@@ -56,6 +62,7 @@ export default {
     cancel: 'Keep editing',
   },
   validation: {
+    summary: 'Check the fields marked in red.',
     required: 'Fill this in.',
     invalid: 'This value is not allowed.',
     tooLong: 'Use at most {{maxLength, number}} characters.',

@@ -20,7 +20,7 @@ export default {
   seeAll: '전체 보기',
   today: '오늘',
   optionalLabel: '{{label}} (선택)',
-  countLabel: '{{label}}, 새 항목 {{count}}개',
+  countLabel: '{{label}}, {{count}} 건',
   notifications: '알림',
   role: { owner: '사장님', worker: '직원' },
   method: { gps: 'GPS', wifi: 'Wi-Fi', qr: 'QR', manual: '직접 입력' },
@@ -29,6 +29,12 @@ export default {
     withholding3_3: '3.3% 원천징수',
     fourInsurances: '4대 보험',
   },
+  location: {
+    denied: '위치 권한이 꺼져 있어요.',
+    timeout: '위치를 제시간에 받지 못했어요.',
+    unavailable: '위치 서비스가 꺼져 있거나 사용할 수 없어요.',
+  },
+  openPicker: '{{label}} 선택',
   tabs: {
     home: '홈',
     schedule: '근무표',
@@ -42,7 +48,7 @@ export default {
     offlineTitle: '오프라인 상태예요',
     offlineBody: '인터넷에 다시 연결되면 바로 불러올게요.',
     offlineStrip: '오프라인이에요. 마지막으로 저장된 내용을 보여 드려요.',
-    refreshFailed: '마지막으로 저장된 내용이에요. {{reason}}',
+    unreachableStrip: '서버에 연결할 수 없어 마지막으로 저장된 내용을 보여 드려요.',
     unsentChecks_other: '전송 대기 중인 출퇴근 {{count}}건',
     notFoundTitle: '페이지를 찾을 수 없어요',
     notFoundBody: '오래된 링크이거나 다른 계정의 링크일 수 있어요.',
@@ -55,6 +61,7 @@ export default {
     cancel: '계속 입력',
   },
   validation: {
+    summary: '빨간색으로 표시된 항목을 확인해 주세요.',
     required: '입력해 주세요.',
     invalid: '사용할 수 없는 값이에요.',
     tooLong: '{{maxLength, number}}자까지 입력할 수 있어요.',

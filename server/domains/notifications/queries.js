@@ -10,3 +10,10 @@ export function insertNotification(db, notification) {
 export function findRecipient(db, userId) {
   return db.get('SELECT pushToken, language FROM users WHERE id = ? AND erasedAt IS NULL', userId);
 }
+
+export function countUnreadNotifications(db, userId) {
+  return db.get(
+    'SELECT count(*) AS count FROM notifications WHERE userId = ? AND readAt IS NULL',
+    userId,
+  ).count;
+}

@@ -1,0 +1,12 @@
+import { Image } from 'react-native';
+import logo from '../../../assets/logo.png';
+
+export function Logo({ size }) {
+  return (
+    <Image
+      aria-hidden
+      source={logo}
+      style={{ width: size, height: size, borderRadius: size * 0.3 }}
+    />
+  );
+}

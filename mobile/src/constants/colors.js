@@ -1,0 +1,57 @@
+/** Colours of the navy frame, which are the same in both schemes. */
+const FRAME = {
+  navy: '#0B2253',
+  onFill: '#FFFFFF',
+  onFillMuted: '#C7D4F0',
+  glass: 'rgba(255, 255, 255, 0.14)',
+  heroStrip: 'rgba(2, 8, 23, 0.35)',
+  scrim: 'rgba(15, 23, 42, 0.45)',
+  goodSolid: '#15803D',
+  badSolid: '#DC2626',
+  black: '#000000',
+  white: '#FFFFFF',
+  transparent: 'transparent',
+  heroGradient: ['#0B2253', '#173B8C'],
+  signInGradient: ['#0F172A', '#1E3A8A', '#173B8C'],
+};
+
+/** Each tone (action, neutral, good, warning, bad) has a text colour and a `<tone>Fill`. */
+export const LIGHT_COLORS = {
+  ...FRAME,
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  border: '#E2E8F0',
+  text: '#0F172A',
+  secondary: '#64748B',
+  actionSolid: '#173B8C',
+  action: '#173B8C',
+  actionFill: '#EEF4FF',
+  neutral: '#475569',
+  neutralFill: '#F1F5F9',
+  good: '#166534',
+  goodFill: '#DCFCE7',
+  warning: '#B45309',
+  warningFill: '#FEF3C7',
+  bad: '#991B1B',
+  badFill: '#FEE2E2',
+};
+
+export const DARK_COLORS = {
+  ...FRAME,
+  page: '#0A101F',
+  card: '#141C2F',
+  border: '#2A3650',
+  text: '#F1F5F9',
+  secondary: '#A3B1C6',
+  actionSolid: '#2F5BCB',
+  action: '#A5C0FF',
+  actionFill: '#1A2A52',
+  neutral: '#CBD5E1',
+  neutralFill: '#1F293F',
+  good: '#86EFAC',
+  goodFill: '#12361F',
+  warning: '#FCD34D',
+  warningFill: '#3D2C0A',
+  bad: '#FCA5A5',
+  badFill: '#451A1A',
+};

@@ -1,0 +1,4 @@
+/** Reports an unexpected error that no screen can show. */
+export function reportError(error) {
+  console.error(error);
+}

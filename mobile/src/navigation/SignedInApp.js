@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { reportUnexpectedError } from '../api/errors';
+import { useEditProfile, useMeQuery } from '../api/users';
+import { AuthPage } from '../components/auth/AuthPage';
+import { QueryFallback } from '../components/ui/QueryView';
+import { WelcomeScreen } from '../screens/common/WelcomeScreen';
+import { useIsOnline } from '../store/connectivity';
+import { useLanguage } from '../store/LanguageProvider';
+import { LiveProvider } from '../store/LiveProvider';
+import { RoleNavigator } from './RoleNavigator';
+
+/** The server writes pushes in the language of the device that was opened last. */
+function useLanguageSync(me) {
+  const { language } = useLanguage();
+  const editProfile = useEditProfile();
+  const canSync = useIsOnline() && me !== undefined;
+  // Not reactive to `me`: two devices with different languages would overwrite each other forever.
+  const syncLanguage = useEffectEvent((nextLanguage) => {
+    if (me.language !== nextLanguage)
+      editProfile({ language: nextLanguage }).catch(reportUnexpectedError);
+  });
+  useEffect(() => {
+    if (canSync) syncLanguage(language);
+  }, [canSync, language]);
+}
+
+export default function SignedInApp() {
+  const meQuery = useMeQuery();
+  const me = meQuery.data;
+  useLanguageSync(me);
+
+  if (!me) {
+    return (
+      <AuthPage>
+        <QueryFallback query={meQuery} />
+      </AuthPage>
+    );
+  }
+  if (me.role === null || me.name === null) return <WelcomeScreen />;
+  return (
+    <LiveProvider>
+      <RoleNavigator key={me.role} role={me.role} />
+    </LiveProvider>
+  );
+}

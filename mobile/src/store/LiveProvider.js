@@ -1,0 +1,51 @@
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { refreshForEvents, refreshQueries } from '../api/invalidation';
+import { openLiveConnection } from '../api/liveConnection';
+import { useServices } from '../device/ServicesContext';
+import { useSession } from './SessionProvider';
+
+const LiveListenersContext = createContext(null);
+
+/** Keeps the user's socket open and refreshes the queries that its events make stale. */
+export function LiveProvider({ children }) {
+  const { serverUrl, createSocket } = useServices();
+  const { credentials, expireSession } = useSession();
+  const queryClient = useQueryClient();
+  const [listeners] = useState(() => new Set());
+
+  useEffect(() => {
+    const connection = openLiveConnection({
+      createSocket,
+      url: `${serverUrl.replace('http', 'ws')}/api/v1/live`,
+      token: credentials.token,
+      onUnauthenticated: expireSession,
+      onEvent(event) {
+        if (event.type === 'ready')
+          refreshQueries(queryClient, (query) => Boolean(query.meta?.refreshOn));
+        else refreshForEvents(queryClient, [event]);
+        listeners.forEach((listener) => listener(event));
+      },
+    });
+    const unsubscribers = [onlineManager, focusManager].map((manager) =>
+      manager.subscribe((isActive) => isActive && connection.verify()),
+    );
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      connection.close();
+    };
+  }, [createSocket, serverUrl, credentials, expireSession, queryClient, listeners]);
+
+  return <LiveListenersContext value={listeners}>{children}</LiveListenersContext>;
+}
+
+/** Calls `handler(data)` for each event of `type`. The type `ready` follows every (re)connection. */
+export function useLiveEvent(type, handler) {
+  const listeners = use(LiveListenersContext);
+  const handleData = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = (event) => event.type === type && handleData(event.data);
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }, [listeners, type]);
+}
