@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tabs: { flexDirection: 'row', minHeight: 58 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, paddingTop: SPACE.xs },
-  label: { fontWeight: '600', letterSpacing: -0.2 },
+  label: { fontWeight: '600', lineHeight: 14, letterSpacing: -0.2 },
   dot: { width: 4, height: 4, borderRadius: RADIUS.round },
   activeDot: { backgroundColor: colors.onFill },
   badge: { position: 'absolute', top: SPACE.xxs, left: '55%' },

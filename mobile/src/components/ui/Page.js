@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACE } from '../../constants/theme';
 import { ConnectionStrip } from './ConnectionStrip';
@@ -19,6 +19,7 @@ export function Page({ title, overline, actions, footer, wide, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const column = [styles.column, wide && styles.wideColumn];
 
@@ -30,7 +31,11 @@ export function Page({ title, overline, actions, footer, wide, children }) {
       role="main"
       behavior="padding"
       keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
-      style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[
+        styles.page,
+        !isFocused && styles.unfocused,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <PageHeader
@@ -52,6 +57,8 @@ export function Page({ title, overline, actions, footer, wide, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  // A browser would let the keyboard reach the controls of a covered screen.
+  unfocused: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   wideColumn: { maxWidth: SIZE.wideColumn },
   header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
