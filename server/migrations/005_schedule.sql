@@ -13,6 +13,8 @@ CREATE TABLE shifts (
   endAt INTEGER NOT NULL,
   status TEXT NOT NULL CHECK (status IN ('draft', 'published', 'cancelled')),
   updatedAt INTEGER NOT NULL,
+  -- The previous week's shift that this one is a copy of, which makes copying idempotent.
+  copiedFromId TEXT REFERENCES shifts (id),
   CHECK ((workerId IS NULL) = (membershipId IS NULL)),
   CHECK (breakMin * 60000 < endAt - startAt)
 ) STRICT;

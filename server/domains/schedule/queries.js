@@ -1,38 +1,113 @@
+const HAS_CHECK_IN = `EXISTS (
+  SELECT 1 FROM attendance WHERE shiftId = shifts.id AND state IN ('working', 'left')
+)`;
+
+/** The row also has `hasCheckIn`, as 0 or 1. */
 export function findShift(db, shiftId) {
-  return db.get('SELECT * FROM shifts WHERE id = ?', shiftId);
+  return db.get(`SELECT *, ${HAS_CHECK_IN} AS hasCheckIn FROM shifts WHERE id = ?`, shiftId);
 }
 
-/** Lists a week's draft and published shifts in start order. */
+/** Lists a week's draft and published shifts in start order, each with its `workerName`. */
 export function listWeekShifts(db, storeId, weekStart) {
   return db.all(
-    `SELECT * FROM shifts
+    `SELECT shifts.*, users.name AS workerName
+     FROM shifts LEFT JOIN users ON users.id = shifts.workerId
      WHERE storeId = :storeId AND date BETWEEN :weekStart AND date(:weekStart, '+6 days')
        AND status <> 'cancelled'
-     ORDER BY startAt, id`,
+     ORDER BY startAt, shifts.id`,
     { storeId, weekStart },
   );
 }
 
+/** Lists a worker's draft and published shifts at every store, each with its record's state. */
+export function listWorkerShifts(db, workerId, { from, to }) {
+  return db.all(
+    `SELECT shifts.*, stores.name AS storeName, ${HAS_CHECK_IN} AS hasCheckIn,
+            records.id AS attendanceId, records.state AS attendanceState
+     FROM shifts
+     JOIN stores ON stores.id = shifts.storeId
+     LEFT JOIN attendance AS records ON records.shiftId = shifts.id
+     WHERE shifts.workerId = :workerId AND shifts.date BETWEEN :from AND :to
+       AND shifts.status <> 'cancelled'
+     ORDER BY shifts.startAt`,
+    { workerId, from, to },
+  );
+}
+
+export function listCancellableShifts(db, { storeId, membershipId, fromDate, fromInstant }) {
+  return db.all(
+    `SELECT * FROM shifts
+     WHERE storeId = :storeId AND date >= :fromDate AND membershipId = :membershipId
+       AND startAt >= :fromInstant AND status <> 'cancelled' AND NOT ${HAS_CHECK_IN}`,
+    { storeId, membershipId, fromDate, fromInstant },
+  );
+}
+
 /** A shift lasts under 24 hours, so only shifts on adjacent dates can overlap it. */
+const OVERLAPS_SHIFT = `date BETWEEN date(:date, '-1 day') AND date(:date, '+1 day')
+  AND startAt < :endAt AND endAt > :startAt AND shifts.status <> 'cancelled' AND shifts.id <> :id`;
+
 export function findOverlappingShift(db, shift) {
   return db.get(
-    `SELECT shifts.*, stores.ownerId FROM shifts JOIN stores ON stores.id = shifts.storeId
-     WHERE workerId = :workerId AND date BETWEEN date(:date, '-1 day') AND date(:date, '+1 day')
-       AND startAt < :endAt AND endAt > :startAt AND status <> 'cancelled' AND shifts.id <> :id`,
+    `SELECT shifts.*, stores.ownerId, stores.name AS storeName
+     FROM shifts JOIN stores ON stores.id = shifts.storeId
+     WHERE workerId = :workerId AND ${OVERLAPS_SHIFT}`,
     shift,
   );
+}
+
+/** Lists the staff who are employed on the shift's date and have no leave or overlapping shift. */
+export function listUnoccupiedStaff(db, shift) {
+  return db.all(
+    `SELECT workerId FROM memberships
+     WHERE storeId = :storeId AND status = 'active'
+       AND :date BETWEEN startDate AND coalesce(endDate, :date)
+       AND workerId NOT IN (
+         SELECT workerId FROM confirmedLeave WHERE storeId = :storeId AND date = :date
+       )
+       AND NOT EXISTS (
+         SELECT 1 FROM shifts WHERE shifts.workerId = memberships.workerId AND ${OVERLAPS_SHIFT}
+       )`,
+    shift,
+  );
+}
+
+export function hasConfirmedLeave(db, { storeId, workerId, date }) {
+  const row = db.get(
+    'SELECT 1 FROM confirmedLeave WHERE storeId = ? AND date = ? AND workerId = ?',
+    storeId,
+    date,
+    workerId,
+  );
+  return row !== undefined;
 }
 
 export function insertShift(db, shift) {
   return db.get(
     `INSERT INTO shifts (id, storeId, workerId, membershipId, date, start, end, breakMin, weekStart,
-                         startAt, endAt, status, updatedAt)
+                         startAt, endAt, status, updatedAt, copiedFromId)
      VALUES (:id, :storeId, :workerId, :membershipId, :date, :start, :end, :breakMin, :weekStart,
-             :startAt, :endAt, :status, :updatedAt) RETURNING *`,
+             :startAt, :endAt, :status, :updatedAt, :copiedFromId) RETURNING *`,
+    shift,
+  );
+}
+
+export function updateShift(db, shift) {
+  return db.get(
+    `UPDATE shifts
+     SET workerId = :workerId, membershipId = :membershipId, date = :date, start = :start,
+         end = :end, breakMin = :breakMin, weekStart = :weekStart, startAt = :startAt,
+         endAt = :endAt, updatedAt = :updatedAt
+     WHERE id = :id RETURNING *`,
     shift,
   );
 }
 
 export function updateShiftStatus(db, shiftId, status, updatedAt) {
-  db.run('UPDATE shifts SET status = ?, updatedAt = ? WHERE id = ?', status, updatedAt, shiftId);
+  return db.get(
+    'UPDATE shifts SET status = ?, updatedAt = ? WHERE id = ? RETURNING *',
+    status,
+    updatedAt,
+    shiftId,
+  );
 }

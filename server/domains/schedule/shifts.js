@@ -1,78 +1,86 @@
-import { getShiftSpan } from '@dangbeon/rules/spans.js';
-import { isEmployedOn } from '@dangbeon/rules/terms.js';
-import { getWeekStart } from '@dangbeon/rules/time.js';
-import { v7 as createId } from 'uuid';
-import { ApiError } from '../../http/ApiError.js';
-import { publishEvent } from '../../live/events.js';
-import { findActiveMembership, listActiveWorkerIds } from '../memberships/queries.js';
+import { shiftInput } from '@dangbeon/rules/inputs/schedule.js';
+import { ApiError, assertFound } from '../../http/ApiError.js';
 import { notifyUser } from '../notifications/notifyUser.js';
-import { assertPeriodOpen } from '../periods/closedPeriods.js';
+import { getOwnedStore } from '../stores/access.js';
+import { notifyFreeStaff } from './openShifts.js';
 import * as queries from './queries.js';
+import { cancelShift, changeShifts, placeShift, publishShiftChanges } from './shiftWrites.js';
 
-function assertNoOverlap(db, store, shift) {
-  const other = queries.findOverlappingShift(db, shift);
-  if (!other) return;
-  // Another owner's schedule is private, so the message names neither the store nor the times.
-  if (other.ownerId !== store.ownerId) throw new ApiError(409, 'schedule.overlapElsewhere');
-  throw new ApiError(409, 'schedule.overlap', {
-    date: other.date,
-    start: other.start,
-    end: other.end,
-  });
+export function isPublished(shift) {
+  return shift.status === 'published';
 }
 
 export function listVisibleShifts(db, store, userId, weekStart) {
   const shifts = queries.listWeekShifts(db, store.id, weekStart);
-  return store.ownerId === userId ? shifts : shifts.filter((shift) => shift.status === 'published');
+  return store.ownerId === userId ? shifts : shifts.filter(isPublished);
 }
 
-export function addShift(context, store, input) {
-  const { db, clock } = context;
-  return db.write(() => {
-    const membership = findActiveMembership(db, store.id, input.workerId);
-    if (!membership || !isEmployedOn(membership, input.date)) {
-      throw new ApiError(422, 'schedule.notEmployed', { date: input.date });
-    }
-    const shift = {
-      ...input,
-      ...getShiftSpan(input),
-      id: createId(),
-      storeId: store.id,
-      membershipId: membership.id,
-      weekStart: getWeekStart(input.date),
-      status: 'draft',
-      updatedAt: clock.now(),
-    };
-    assertPeriodOpen(db, store.id, shift.date);
-    assertNoOverlap(db, store, shift);
-    publishEvent(context, [store.ownerId], 'shift.changed', {
-      storeId: store.id,
-      weekStart: shift.weekStart,
-    });
-    return queries.insertShift(db, shift);
+export function listPublishedWorkerShifts(db, workerId, range) {
+  return queries.listWorkerShifts(db, workerId, range).filter(isPublished);
+}
+
+export function getOwnedShift(db, shiftId, ownerId) {
+  const shift = assertFound(queries.findShift(db, shiftId));
+  const store = getOwnedStore(db, shift.storeId, ownerId);
+  if (shift.status === 'cancelled') throw new ApiError(409, 'schedule.alreadyCancelled');
+  return { shift, store };
+}
+
+function notifyShiftWorker(context, store, shift, type, extraParams = {}) {
+  const { workerId, date, start, end, breakMin, weekStart } = shift;
+  if (workerId === null) return;
+  notifyUser(context, {
+    userId: workerId,
+    actorId: extraParams.reason ? store.ownerId : null,
+    type,
+    params: { storeName: store.name, date, start, end, breakMin, ...extraParams },
+    link: `/schedule?weekStart=${weekStart}`,
   });
 }
 
-export function publishWeek(context, store, weekStart) {
-  const { db, clock } = context;
-  return db.write(() => {
-    const drafts = queries
-      .listWeekShifts(db, store.id, weekStart)
-      .filter((shift) => shift.status === 'draft');
-    for (const draft of drafts) {
-      assertPeriodOpen(db, store.id, draft.date);
-      queries.updateShiftStatus(db, draft.id, 'published', clock.now());
+function notifyOfEdit(context, store, { before, after, reason }) {
+  if (after.workerId === null) notifyFreeStaff(context, store, [after], before.workerId);
+  if (after.workerId !== before.workerId) {
+    notifyShiftWorker(context, store, before, 'schedule.cancelled');
+    notifyShiftWorker(context, store, after, 'schedule.assigned');
+    return;
+  }
+  const type = reason ? 'schedule.changedWithReason' : 'schedule.changed';
+  const previous = { oldDate: before.date, oldStart: before.start, oldEnd: before.end };
+  notifyShiftWorker(context, store, after, type, { ...previous, reason });
+}
+
+export function addShift(context, store, input) {
+  return context.db.write(() => {
+    const shift = placeShift(context, store, input);
+    publishShiftChanges(context, store, [shift]);
+    return shift;
+  });
+}
+
+export function editShift(context, ownerId, shiftId, { reason, ...input }) {
+  return context.db.write(() => {
+    const { shift, store } = getOwnedShift(context.db, shiftId, ownerId);
+    const changes = shiftInput.parse({ ...shift, ...input });
+    if (Object.keys(changes).every((field) => changes[field] === shift[field])) return shift;
+
+    const [edited] = changeShifts(context, store, [{ shift, changes }]);
+    // Checked after the change, so that a change that is refused anyway does not ask for a reason.
+    if (shift.hasCheckIn && !reason) {
+      throw new ApiError(422, 'schedule.reasonRequired', { field: 'reason' });
     }
-    for (const workerId of new Set(drafts.map((draft) => draft.workerId))) {
-      notifyUser(context, {
-        userId: workerId,
-        type: 'schedule.published',
-        params: { storeName: store.name, weekStart },
-        link: `/schedule?weekStart=${weekStart}`,
-      });
-    }
-    const recipientIds = [store.ownerId, ...listActiveWorkerIds(db, store.id)];
-    publishEvent(context, recipientIds, 'shift.published', { storeId: store.id, weekStart });
-    return queries.listWeekShifts(db, store.id, weekStart);
+    if (isPublished(shift)) notifyOfEdit(context, store, { before: shift, after: edited, reason });
+    publishShiftChanges(context, store, [shift, edited]);
+    return edited;
+  });
+}
+
+export function removeShift(context, ownerId, shiftId) {
+  return context.db.write(() => {
+    const { shift, store } = getOwnedShift(context.db, shiftId, ownerId);
+    const cancelled = cancelShift(context, shift);
+    if (isPublished(shift)) notifyShiftWorker(context, store, shift, 'schedule.cancelled');
+    publishShiftChanges(context, store, [shift]);
+    return cancelled;
   });
 }

@@ -5,3 +5,22 @@ export function toShiftView(shift) {
   const updatedAt = toIsoInstant(shift.updatedAt);
   return { id, storeId, workerId, date, start, end, breakMin, weekStart, status, updatedAt };
 }
+
+/** A row of `listWeekShifts`, which colleagues may see. */
+export function toTeamShiftView(shift) {
+  return { ...toShiftView(shift), membershipId: shift.membershipId, workerName: shift.workerName };
+}
+
+/** A row of `listWorkerShifts`, for that worker only. */
+export function toOwnShiftView(shift) {
+  const { storeName, attendanceId, attendanceState } = shift;
+  return { ...toShiftView(shift), storeName, attendanceId, attendanceState };
+}
+
+function toSkippedView({ id, workerId, workerName, date, start, end, reason }) {
+  return { shiftId: id, workerId, workerName, date, start, end, reason };
+}
+
+export function toCopyResultView({ shifts, skipped }) {
+  return { items: shifts.map(toShiftView), skipped: skipped.map(toSkippedView) };
+}

@@ -1,0 +1,61 @@
+import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
+import { ApiError } from '../../http/ApiError.js';
+import * as queries from './queries.js';
+import { getOwnedShift } from './shifts.js';
+import { placeShift, publishShiftChanges } from './shiftWrites.js';
+
+const SKIP_REASON_BY_ERROR_CODE = {
+  'schedule.overlap': 'overlap',
+  'schedule.overlapOwnStore': 'overlap',
+  'schedule.overlapElsewhere': 'overlap',
+  'schedule.notEmployed': 'notEmployed',
+  'common.periodClosed': 'periodClosed',
+};
+
+/** Returns `{ shift }` with the new draft, or `{ skipped }` with the `reason` why there is none. */
+function placeCopy(context, store, source, date, copiedFromId) {
+  const copy = { ...source, date, status: 'draft' };
+  if (queries.hasConfirmedLeave(context.db, copy)) return { skipped: { ...copy, reason: 'leave' } };
+  try {
+    return { shift: placeShift(context, store, copy, copiedFromId) };
+  } catch (error) {
+    const reason = error instanceof ApiError && SKIP_REASON_BY_ERROR_CODE[error.code];
+    if (!reason) throw error;
+    return { skipped: { ...copy, reason } };
+  }
+}
+
+function finishCopying(context, store, outcomes) {
+  const shifts = outcomes.map((outcome) => outcome.shift).filter(Boolean);
+  publishShiftChanges(context, store, shifts);
+  return { shifts, skipped: outcomes.map((outcome) => outcome.skipped).filter(Boolean) };
+}
+
+/** Copies the previous week's shifts into the week of `weekStart`, as drafts. */
+export function copyPreviousWeek(context, store, weekStart) {
+  const { db } = context;
+  return db.write(() => {
+    const copiedIds = new Set(
+      queries.listWeekShifts(db, store.id, weekStart).map((shift) => shift.copiedFromId),
+    );
+    const sources = queries.listWeekShifts(db, store.id, addDays(weekStart, -DAYS_PER_WEEK));
+    const outcomes = sources.map((source) => {
+      const date = addDays(source.date, DAYS_PER_WEEK);
+      if (copiedIds.has(source.id))
+        return { skipped: { ...source, date, reason: 'alreadyCopied' } };
+      return placeCopy(context, store, source, date, source.id);
+    });
+    return finishCopying(context, store, outcomes);
+  });
+}
+
+/** Adds a draft with the same person and times on each of `dates`. */
+export function repeatShift(context, ownerId, shiftId, dates) {
+  return context.db.write(() => {
+    const { shift, store } = getOwnedShift(context.db, shiftId, ownerId);
+    const outcomes = [...new Set(dates)]
+      .sort()
+      .map((date) => placeCopy(context, store, shift, date));
+    return finishCopying(context, store, outcomes);
+  });
+}
