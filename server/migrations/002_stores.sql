@@ -17,6 +17,9 @@ CREATE TABLE stores (
   archivedAt INTEGER
 ) STRICT;
 CREATE INDEX storesByOwner ON stores (ownerId);
+-- Covers the nearby search, which ranks stores without reading their rows.
+CREATE INDEX openStoresByPosition ON stores (lat, lng, category, ownerId)
+WHERE openToApply = 1 AND archivedAt IS NULL;
 
 -- The one definition of a store that searches show and that takes applications.
 CREATE VIEW openStores AS
@@ -47,7 +50,9 @@ CREATE TABLE memberships (
   CHECK (status = 'active' OR endDate IS NOT NULL)
 ) STRICT;
 CREATE UNIQUE INDEX oneActiveMembership ON memberships (storeId, workerId) WHERE status = 'active';
-CREATE INDEX membershipsByStore ON memberships (storeId);
+CREATE INDEX membershipsByStore ON memberships (storeId, status, id);
+CREATE INDEX membershipsByLastDay ON memberships (endDate)
+WHERE status = 'active' AND endDate IS NOT NULL;
 CREATE INDEX membershipsByWorker ON memberships (workerId, storeId);
 
 CREATE TABLE membershipTerms (

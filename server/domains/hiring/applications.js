@@ -1,83 +1,119 @@
-import { INITIAL_TERMS_DATE } from '@dangbeon/rules/terms.js';
-import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { v7 as createId } from 'uuid';
-import { ApiError, assertFound } from '../../http/ApiError.js';
+import { ApiError, assertAllowed, assertFound } from '../../http/ApiError.js';
 import { publishEvent } from '../../live/events.js';
 import { assertRole } from '../auth/access.js';
-import * as memberships from '../memberships/queries.js';
+import { findActiveMembership } from '../memberships/queries.js';
 import { notifyUser } from '../notifications/notifyUser.js';
+import { canRehire, startMembership } from '../staff/memberships.js';
+import { findStaffMember } from '../staff/queries.js';
 import { getOwnedStore } from '../stores/access.js';
-import { isStoreOpen } from '../stores/queries.js';
+import { findStore, isStoreOpen } from '../stores/queries.js';
 import { findUser } from '../users/queries.js';
+import { getUsableInvite } from './invites.js';
 import * as queries from './queries.js';
 
-const MAX_ACTIVE_STAFF = 500;
-
-export function submitApplication(context, store, workerId, { message }) {
+function createApplication(context, store, { workerId, inviteId, message }) {
   const { db, clock } = context;
   const storeId = store.id;
+  const worker = findUser(db, workerId);
+  assertRole(worker, 'worker');
+  if (findActiveMembership(db, storeId, workerId))
+    throw new ApiError(409, 'hiring.alreadyEmployed');
+  if (queries.findPendingApplication(db, storeId, workerId)) {
+    throw new ApiError(409, 'hiring.alreadyApplied');
+  }
+  const id = createId();
+  queries.insertApplication(db, {
+    id,
+    storeId,
+    workerId,
+    inviteId,
+    message,
+    createdAt: clock.now(),
+  });
+  notifyUser(context, {
+    userId: store.ownerId,
+    actorId: workerId,
+    type: inviteId === null ? 'hiring.applied' : 'hiring.askedToJoin',
+    params: { name: worker.name, storeName: store.name },
+    link: `/stores/${storeId}/applications`,
+  });
+  publishEvent(context, [store.ownerId, workerId], 'application.changed', { storeId });
+  return queries.findApplication(db, id);
+}
+
+function closeApplication(context, store, application, status) {
+  if (application.status !== 'pending') throw new ApiError(409, 'hiring.alreadyDecided');
+  const decidedAt = context.clock.now();
+  queries.updateApplicationStatus(context.db, application.id, status, decidedAt);
+  const recipientIds = [store.ownerId, application.workerId];
+  publishEvent(context, recipientIds, 'application.changed', { storeId: store.id });
+  return { ...application, status, decidedAt };
+}
+
+function getOwnedApplication(db, applicationId, ownerId) {
+  const application = assertFound(queries.findApplication(db, applicationId));
+  return { application, store: getOwnedStore(db, application.storeId, ownerId) };
+}
+
+export function submitApplication(context, store, workerId, { message }) {
+  const { db } = context;
   return db.write(() => {
-    const worker = findUser(db, workerId);
-    assertRole(worker, 'worker');
-    if (!isStoreOpen(db, storeId)) throw new ApiError(422, 'hiring.closedToApplicants');
-    if (memberships.findActiveMembership(db, storeId, workerId)) {
-      throw new ApiError(409, 'hiring.alreadyEmployed');
-    }
-    if (queries.findPendingApplication(db, storeId, workerId)) {
-      throw new ApiError(409, 'hiring.alreadyApplied');
-    }
-    notifyUser(context, {
-      userId: store.ownerId,
-      actorId: workerId,
-      type: 'hiring.applied',
-      params: { name: worker.name, storeName: store.name },
-      link: `/stores/${storeId}/applications`,
-    });
-    publishEvent(context, [store.ownerId, workerId], 'application.changed', { storeId });
-    return queries.insertApplication(db, {
-      id: createId(),
-      storeId,
-      workerId,
-      message,
-      createdAt: clock.now(),
-    });
+    if (!isStoreOpen(db, store.id)) throw new ApiError(422, 'hiring.closedToApplicants');
+    return createApplication(context, store, { workerId, inviteId: null, message });
+  });
+}
+
+/** An invite admits an application even while the store is closed to applicants. */
+export function submitInvitedApplication(context, code, workerId, { message }) {
+  return context.db.write(() => {
+    const { invite, store } = getUsableInvite(context, code);
+    return createApplication(context, store, { workerId, inviteId: invite.id, message });
   });
 }
 
 /** Returns the new membership. */
-export function acceptApplication(context, ownerId, applicationId, { startDate, ...terms }) {
-  const { db, clock } = context;
+export function acceptApplication(context, ownerId, applicationId, terms) {
+  const { db } = context;
   return db.write(() => {
-    const { storeId, workerId, status } = assertFound(queries.findApplication(db, applicationId));
-    const store = getOwnedStore(db, storeId, ownerId);
-    if (status !== 'pending') throw new ApiError(409, 'hiring.alreadyDecided');
-    if (memberships.listActiveWorkerIds(db, storeId).length >= MAX_ACTIVE_STAFF) {
-      throw new ApiError(422, 'hiring.tooManyStaff', { limit: MAX_ACTIVE_STAFF });
-    }
+    const { application, store } = getOwnedApplication(db, applicationId, ownerId);
+    closeApplication(context, store, application, 'accepted');
+    return startMembership(context, store, application.workerId, terms);
+  });
+}
 
-    const now = clock.now();
-    queries.updateApplicationStatus(db, { id: applicationId, status: 'accepted', decidedAt: now });
-    const membership = memberships.insertMembership(db, {
-      id: createId(),
-      storeId,
-      workerId,
-      startDate: startDate ?? toKoreanDate(now),
-      createdAt: now,
-    });
-    memberships.upsertMembershipTerms(db, {
-      ...terms,
-      membershipId: membership.id,
-      effectiveFrom: INITIAL_TERMS_DATE,
-    });
-
+export function rejectApplication(context, ownerId, applicationId) {
+  const { db } = context;
+  return db.write(() => {
+    const { application, store } = getOwnedApplication(db, applicationId, ownerId);
+    const rejected = closeApplication(context, store, application, 'rejected');
     notifyUser(context, {
-      userId: workerId,
-      type: 'hiring.accepted',
-      params: { storeName: store.name, hourlyWage: terms.hourlyWage },
-      link: '/',
+      userId: application.workerId,
+      type: 'hiring.rejected',
+      params: { storeName: store.name },
+      link: '/applications',
     });
-    publishEvent(context, [ownerId, workerId], 'application.changed', { storeId });
-    publishEvent(context, [ownerId, workerId], 'membership.changed', { storeId });
-    return membership;
+    return rejected;
+  });
+}
+
+export function withdrawApplication(context, workerId, applicationId) {
+  const { db } = context;
+  return db.write(() => {
+    const application = assertFound(queries.findApplication(db, applicationId));
+    assertAllowed(application.workerId === workerId);
+    return closeApplication(context, findStore(db, application.storeId), application, 'withdrawn');
+  });
+}
+
+/** Starts a new membership for a former worker, which also accepts their pending application. */
+export function rehireWorker(context, store, formerMembershipId, terms) {
+  const { db } = context;
+  return db.write(() => {
+    const formerMember = findStaffMember(db, formerMembershipId);
+    if (!canRehire(db, formerMember)) throw new ApiError(409, 'hiring.cannotRehire');
+    const application = queries.findPendingApplication(db, store.id, formerMember.workerId);
+    if (application) closeApplication(context, store, application, 'accepted');
+    return startMembership(context, store, formerMember.workerId, terms);
   });
 }

@@ -47,6 +47,15 @@ export function insertMembership(db, membership) {
   );
 }
 
+export function updateMembership(db, membership) {
+  return db.get(
+    `UPDATE memberships
+     SET startDate = :startDate, endDate = :endDate, status = :status, endedAt = :endedAt
+     WHERE id = :id RETURNING *`,
+    membership,
+  );
+}
+
 /** Returns rows for `resolveTerm`. */
 export function listMembershipTerms(db, membershipId) {
   return db.all(

@@ -1,4 +1,5 @@
 /** Each view lists its fields, so `qrSecret` and future columns stay on the server by default. */
+import { listTermChanges } from '@dangbeon/rules/termHistory.js';
 import { resolveTerm } from '@dangbeon/rules/terms.js';
 import { toIsoInstant, toKoreanDate } from '@dangbeon/rules/time.js';
 import { findActiveMembership } from '../memberships/queries.js';
@@ -25,12 +26,19 @@ function toMemberStoreView({ db, clock }, store) {
   };
 }
 
+function toOwnerStoreView(context, store) {
+  const changes = listTermChanges(listStoreTerms(context.db, store.id), ['payday', 'fivePlus']);
+  const today = toKoreanDate(context.clock.now());
+  return {
+    ...toMemberStoreView(context, store),
+    createdAt: toIsoInstant(store.createdAt),
+    upcomingChanges: changes.filter((change) => change.effectiveFrom > today),
+  };
+}
+
 /** Returns the owner, member or public view, whichever `userId` is entitled to. */
 export function toStoreView(context, store, userId) {
-  if (store.ownerId === userId) {
-    const createdAt = toIsoInstant(store.createdAt);
-    return { ...toMemberStoreView(context, store), createdAt, view: 'owner' };
-  }
+  if (store.ownerId === userId) return { ...toOwnerStoreView(context, store), view: 'owner' };
   if (findActiveMembership(context.db, store.id, userId)) {
     return { ...toMemberStoreView(context, store), view: 'member' };
   }
