@@ -11,6 +11,13 @@ export default {
     resend: 'Send a new code',
     resent: 'A new code is on its way',
     changeEmail: 'Use another address',
+    or: 'or',
+    passkey: 'Sign in with a passkey',
+  },
+  passkeyFailure: {
+    cancelled: 'No passkey was used. To add one, sign in by e-mail and open More.',
+    duplicate: 'This device already has a passkey for your account.',
+    unavailable: 'Passkeys are not working on this device. Check that it has a screen lock.',
   },
   welcome: {
     title: 'Welcome to Dangbeon',
@@ -36,5 +43,10 @@ export default {
     roleLocked: 'The role cannot change once you have a store, an application or a job.',
     futureBirthDate: 'A birth date cannot be in the future.',
     profileIncomplete: 'Choose a role and a display name first.',
+    passkeyExpired: 'That took too long. Try the passkey again.',
+    passkeyRejected: 'We could not verify that passkey. Try again, or sign in by e-mail.',
+    passkeyUnknown: 'That passkey no longer belongs to an account. Sign in by e-mail.',
+    passkeyExists: 'That passkey has already been added.',
+    tooManyPasskeys: 'An account can have {{limit}} passkeys. Remove one first.',
   },
 };

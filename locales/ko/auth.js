@@ -11,6 +11,13 @@ export default {
     resend: '인증번호 다시 받기',
     resent: '새 인증번호를 보냈어요',
     changeEmail: '다른 주소 사용',
+    or: '또는',
+    passkey: '패스키로 로그인',
+  },
+  passkeyFailure: {
+    cancelled: '패스키를 사용하지 않았어요. 이메일로 로그인한 뒤 더보기에서 추가할 수 있어요.',
+    duplicate: '이 기기에는 이미 내 계정의 패스키가 있어요.',
+    unavailable: '이 기기에서 패스키를 쓸 수 없어요. 화면 잠금이 켜져 있는지 확인해 주세요.',
   },
   welcome: {
     title: '당번에 오신 것을 환영해요',
@@ -39,5 +46,10 @@ export default {
     roleLocked: '매장, 지원 내역, 근무 이력이 있으면 역할을 바꿀 수 없어요.',
     futureBirthDate: '생년월일은 오늘 이후일 수 없어요.',
     profileIncomplete: '먼저 역할과 이름을 입력해 주세요.',
+    passkeyExpired: '시간이 너무 지났어요. 패스키를 다시 시도해 주세요.',
+    passkeyRejected: '패스키를 확인하지 못했어요. 다시 시도하거나 이메일로 로그인해 주세요.',
+    passkeyUnknown: '계정에 등록되어 있지 않은 패스키예요. 이메일로 로그인해 주세요.',
+    passkeyExists: '이미 추가된 패스키예요.',
+    tooManyPasskeys: '패스키는 {{limit}}개까지 추가할 수 있어요. 먼저 하나를 삭제해 주세요.',
   },
 };

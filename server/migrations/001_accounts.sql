@@ -14,6 +14,13 @@ CREATE TABLE users (
   erasedAt INTEGER,
   CHECK ((email IS NULL) = (erasedAt IS NOT NULL))
 ) STRICT;
+CREATE INDEX usersAwaitingErasure ON users (deletionRequestedAt)
+WHERE deletionRequestedAt IS NOT NULL AND erasedAt IS NULL;
+
+-- A row exists from a user's erasure until the checkpoint that removes their old pages from the WAL.
+CREATE TABLE pendingPurges (
+  userId TEXT PRIMARY KEY REFERENCES users (id)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE signInCodes (
   id TEXT PRIMARY KEY,
@@ -23,6 +30,7 @@ CREATE TABLE signInCodes (
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX signInCodesByEmail ON signInCodes (email, createdAt);
+CREATE INDEX signInCodesByCreation ON signInCodes (createdAt);
 
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY,

@@ -23,6 +23,10 @@ export function deleteSignInCode(db, codeId) {
   db.run('DELETE FROM signInCodes WHERE id = ?', codeId);
 }
 
+export function deleteSignInCodesOf(db, email) {
+  db.run('DELETE FROM signInCodes WHERE email = ?', email);
+}
+
 export function deleteSignInCodesBefore(db, createdBefore) {
   db.run('DELETE FROM signInCodes WHERE createdAt < ?', createdBefore);
 }
@@ -41,6 +45,20 @@ export function findSessionByTokenHash(db, tokenHash, usedAfter) {
      WHERE tokenHash = ? AND lastUsedAt > ?`,
     tokenHash,
     usedAfter,
+  );
+}
+
+export function findSession(db, sessionId) {
+  return db.get('SELECT id, userId FROM sessions WHERE id = ?', sessionId);
+}
+
+/** Most recently used first. A display's session has its store's name. */
+export function listUserSessions(db, userId) {
+  return db.all(
+    `SELECT sessions.*, stores.name AS displayStoreName
+     FROM sessions LEFT JOIN stores ON stores.id = sessions.displayStoreId
+     WHERE userId = ? ORDER BY lastUsedAt DESC, sessions.rowid DESC`,
+    userId,
   );
 }
 

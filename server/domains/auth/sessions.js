@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@dangbeon/rules/time.js';
 import { v7 as createId } from 'uuid';
+import { assertAllowed, assertFound } from '../../http/ApiError.js';
 import * as queries from './queries.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
@@ -51,6 +52,24 @@ export function recordSessionUse({ db, clock, logger }, session) {
 
 export function endSession(context, session) {
   return context.db.write(() => revokeSession(context, session));
+}
+
+export function endOwnSession(context, userId, sessionId) {
+  return context.db.write(() => {
+    const session = assertFound(queries.findSession(context.db, sessionId));
+    assertAllowed(session.userId === userId);
+    revokeSession(context, session);
+  });
+}
+
+/** QR displays stay signed in, because staff cannot check in without them. */
+export function endOtherSessions(context, currentSession) {
+  return context.db.write(() => {
+    queries
+      .listUserSessions(context.db, currentSession.userId)
+      .filter((session) => session.id !== currentSession.id && session.displayStoreId === null)
+      .forEach((session) => revokeSession(context, session));
+  });
 }
 
 export function revokeIdleSessions(context) {

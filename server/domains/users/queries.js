@@ -37,3 +37,11 @@ export function hasRoleSpecificRows(db, userId) {
   );
   return row !== undefined;
 }
+
+export function updateDeletionRequest(db, userId, deletionRequestedAt) {
+  return db.get(
+    'UPDATE users SET deletionRequestedAt = ? WHERE id = ? RETURNING *',
+    deletionRequestedAt,
+    userId,
+  );
+}

@@ -1,4 +1,6 @@
+import { getErasureInstant } from '@dangbeon/rules/deletion.js';
 import { toIsoInstant } from '@dangbeon/rules/time.js';
+import { hasRoleSpecificRows } from './queries.js';
 
 /** Returns a server-relative URL that needs the bearer token, or null without a photo. */
 export function toPhotoUrl(photoId) {
@@ -10,11 +12,12 @@ export function isSupportStaff(settings, user) {
 }
 
 /** A user as they see themselves. */
-export function toOwnUserView({ settings }, user) {
+export function toOwnUserView({ db, settings }, user) {
   return {
     id: user.id,
     email: user.email,
     role: user.role,
+    canChangeRole: !hasRoleSpecificRows(db, user.id),
     name: user.name,
     photoUrl: toPhotoUrl(user.photoId),
     birthDate: user.birthDate,
@@ -23,5 +26,6 @@ export function toOwnUserView({ settings }, user) {
     isSupport: isSupportStaff(settings, user),
     createdAt: toIsoInstant(user.createdAt),
     deletionRequestedAt: toIsoInstant(user.deletionRequestedAt),
+    erasesAt: toIsoInstant(getErasureInstant(user.deletionRequestedAt)),
   };
 }
