@@ -1,1 +1,72 @@
-export default {};
+export default {
+  validation: {
+    proof: 'A check needs proof by GPS, Wi-Fi or QR code.',
+  },
+  errors: {
+    tooFar: 'Too far ({{distanceM, number}} m)',
+    poorAccuracy:
+      'Too far ({{distanceM, number}} m). Your location accuracy is {{accuracyM, number}} m, and it must be 100 m or better.',
+    wifiUnreadable: 'This phone cannot read Wi-Fi details. It usually needs location permission.',
+    wifiMismatch: 'You are not on the store’s Wi-Fi.',
+    qrInvalid: 'This is not a valid check-in code.',
+    qrOtherStore: 'This QR code belongs to another store.',
+    qrExpired: 'This QR code has expired. Scan the one on the store’s screen now.',
+    qrNotYetValid: 'This QR code is not valid yet. Check that your phone’s clock is right.',
+    methodDisabled: 'This store does not use that check method.',
+    captureTooOld: 'This check is over 7 days old. Ask for a correction instead.',
+    noShift: 'You have no shift to check in to now. Check-in opens 30 minutes before a shift.',
+    tooEarly: 'Check-in opens at {{opensAt, time}}, 30 minutes before your shift.',
+    notCheckedIn: 'You are not checked in at this store.',
+    checkOutTooLate: 'That shift ended over 12 hours ago. Ask for a correction instead.',
+    editedByOwner: 'The owner has already edited this record. Ask for a correction instead.',
+    alreadyRecorded: 'Another record already covers that time. Ask for a correction instead.',
+    employmentEnded: 'You no longer work at this store.',
+    notEmployed: '{{date, day}} is outside the period of employment.',
+    checkInRequired: 'Enter the check-in time.',
+    futureTime: 'That time is still in the future.',
+    outsideShift: 'That time is too far from the scheduled shift.',
+    checkOutBeforeCheckIn: 'Check-out must be after check-in.',
+    recordTooLong: 'A record can be at most {{maxHours}} hours long.',
+    overlap: 'This overlaps the record that starts on {{checkIn, dateTime}}.',
+    overlapElsewhere: 'This overlaps work recorded at another store.',
+    shiftNotPublished: 'That shift is not on the published schedule.',
+    nothingToVoid: 'This record has no hours to void.',
+    notFlagged: 'This record no longer needs a review.',
+    noScheduledEnd: 'Unscheduled work has no scheduled end. Edit its times instead.',
+    invalidCursor: 'This page of the list does not exist. Reload the list.',
+  },
+  notifications: {
+    checkedIn: {
+      title: 'Checked in',
+      body: '{{name}} checked in at {{storeName}}, {{at, dateTime}}.',
+    },
+    checkedInLate: {
+      title: 'Checked in late',
+      body: '{{name}} checked in late at {{storeName}}, {{at, dateTime}}.',
+    },
+    checkedOut: {
+      title: 'Checked out',
+      body: '{{name}} checked out of {{storeName}}, {{at, dateTime}}.',
+    },
+    noShow: {
+      title: 'No check-in yet',
+      body: '{{name}} has not checked in at {{storeName}} for {{date, monthDay}} {{start}}.',
+    },
+    markedAbsent: {
+      title: 'Marked absent',
+      body: '{{storeName}} has no check-in from you for {{date, day}}. If you worked, ask for a correction.',
+    },
+    reviewNeeded: {
+      title: 'A record needs your review',
+      body: '{{name}} did not check out of {{storeName}}. The record closed on {{at, dateTime}}.',
+    },
+    autoCheckedOut: {
+      title: 'You did not check out',
+      body: 'Your record at {{storeName}} closed on {{at, dateTime}}. Ask for a correction with the real time.',
+    },
+    edit: { title: 'Record edited', body: '{{storeName}}, {{date, day}}: {{reason}}' },
+    add: { title: 'Record added', body: '{{storeName}}, {{date, day}}: {{reason}}' },
+    void: { title: 'Record voided', body: '{{storeName}}, {{date, day}}: {{reason}}' },
+    review: { title: 'Record reviewed', body: '{{storeName}}, {{date, day}}: {{reason}}' },
+  },
+};

@@ -1,0 +1,24 @@
+import { buildBoard } from '@dangbeon/rules/board.js';
+import { addDays, toInstant, toKoreanDate } from '@dangbeon/rules/time.js';
+import { listBoardMembers, listBoardRecords, listBoardShifts } from './boardQueries.js';
+
+/** Returns the result of `buildBoard` for the store. The dashboard and Owner Home both use it. */
+export function getBoard({ db, clock }, storeId) {
+  const now = clock.now();
+  const today = toKoreanDate(now);
+  const yesterday = addDays(today, -1);
+  const members = listBoardMembers(db, storeId, toInstant(yesterday));
+  const [from] = [yesterday, ...members.flatMap((member) => member.openRecordDate ?? [])].sort();
+
+  const staff = new Map(members.map((member) => [member.id, { member, shifts: [], records: [] }]));
+  for (const shift of listBoardShifts(db, storeId, from, addDays(today, 1))) {
+    staff.get(shift.membershipId)?.shifts.push(shift);
+  }
+  for (const record of listBoardRecords(db, storeId, from)) {
+    staff.get(record.membershipId)?.records.push(record);
+  }
+
+  const board = buildBoard([...staff.values()], now);
+  const rows = board.rows.filter((row) => row.member.status === 'active' || row.status !== 'off');
+  return { ...board, rows };
+}

@@ -1,0 +1,48 @@
+/** Lists active staff, and former staff who can still have a record on the board. */
+export function listBoardMembers(db, storeId, endedAfter) {
+  return db.all(
+    `SELECT memberships.id, memberships.workerId, status, users.name, users.photoId,
+            attendance.date AS openRecordDate
+     FROM memberships
+     JOIN users ON users.id = memberships.workerId
+     LEFT JOIN attendance INDEXED BY oneOpenRecordPerWorker
+       ON attendance.workerId = memberships.workerId AND attendance.state = 'working'
+     WHERE memberships.storeId = ? AND (endedAt IS NULL OR endedAt > ?)
+     ORDER BY users.name, memberships.rowid`,
+    storeId,
+    endedAfter,
+  );
+}
+
+export function listBoardShifts(db, storeId, from, to) {
+  return db.all(
+    `SELECT id, storeId, membershipId, date, startAt, endAt FROM shifts
+     WHERE storeId = ? AND date BETWEEN ? AND ? AND status = 'published' ORDER BY startAt`,
+    storeId,
+    from,
+    to,
+  );
+}
+
+export function listBoardRecords(db, storeId, from) {
+  return db.all(
+    `SELECT id, membershipId, shiftId, date, checkIn, checkOut, outMethod, state, edited,
+            flags <> '[]' AS flagged
+     FROM attendance WHERE storeId = ? AND date >= ? ORDER BY checkIn`,
+    storeId,
+    from,
+  );
+}
+
+/** Counts what waits for the owner's decision. */
+export function countWaitingWork(db, storeId) {
+  return db.get(
+    `SELECT
+       (SELECT count(*) FROM applications WHERE storeId = :storeId AND status = 'pending')
+         AS applications,
+       0 AS requests,
+       (SELECT count(*) FROM attendance INDEXED BY flaggedAttendance
+        WHERE storeId = :storeId AND flags <> '[]') AS flagged`,
+    { storeId },
+  );
+}
