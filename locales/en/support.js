@@ -1,1 +1,26 @@
-export default {};
+export default {
+  name: 'Dangbeon Support',
+  inquiry: 'One-to-one inquiry',
+  emptyTitle: 'How can we help?',
+  emptyBody: 'Tell us what happened, and add a screenshot if it helps. We answer here.',
+  closedNotice: 'This inquiry is closed. A new message reopens it.',
+  close: 'Close inquiry',
+  closed: 'Inquiry closed',
+  desk: {
+    title: 'Support desk',
+    openCount_one: '{{count}} open inquiry',
+    openCount_other: '{{count}} open inquiries',
+    filter: 'Status',
+    open: 'Open',
+    closed: 'Closed',
+    emptyTitle_open: 'No open inquiries',
+    emptyBody_open: 'You are notified when someone writes.',
+    emptyTitle_closed: 'No closed inquiries',
+    emptyBody_closed: 'Close an inquiry from its chat once it is solved.',
+  },
+  notifications: {
+    asked: { title: 'Inquiry from {{name}}', body: '{{text}}', body_photo: 'Sent a photo.' },
+    answered: { title: 'Support replied', body: '{{text}}', body_photo: 'Sent a photo.' },
+  },
+  errors: { staffOnly: 'Only support staff can open the support desk.' },
+};

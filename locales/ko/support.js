@@ -1,1 +1,25 @@
-export default {};
+export default {
+  name: '당번 고객센터',
+  inquiry: '1:1 문의',
+  emptyTitle: '무엇을 도와드릴까요?',
+  emptyBody: '불편한 점을 적어 주세요. 화면을 캡처해 보내 주셔도 좋아요. 답변은 여기로 드려요.',
+  closedNotice: '종료된 문의예요. 메시지를 보내면 다시 열려요.',
+  close: '문의 종료',
+  closed: '문의를 종료했어요',
+  desk: {
+    title: '문의 관리',
+    openCount_other: '진행 중인 문의 {{count}}건',
+    filter: '상태',
+    open: '진행 중',
+    closed: '종료',
+    emptyTitle_open: '진행 중인 문의가 없어요',
+    emptyBody_open: '새 문의가 오면 알려 드려요.',
+    emptyTitle_closed: '종료된 문의가 없어요',
+    emptyBody_closed: '해결된 문의는 채팅방에서 종료할 수 있어요.',
+  },
+  notifications: {
+    asked: { title: '{{name}}님의 문의', body: '{{text}}', body_photo: '사진을 보냈어요.' },
+    answered: { title: '문의에 답변이 왔어요', body: '{{text}}', body_photo: '사진을 보냈어요.' },
+  },
+  errors: { staffOnly: '문의 관리는 고객센터 담당자만 열 수 있어요.' },
+};

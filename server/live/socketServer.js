@@ -7,6 +7,7 @@ const HELLO_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const MAX_FRAME_BYTES = 1024;
 const CLOSE_POLICY_VIOLATION = 1008;
+const CLOSE_FORBIDDEN = 4403;
 
 const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), token: z.string() }),
@@ -23,6 +24,11 @@ function handleConnection(context, socket) {
     session = findValidSession(context, token);
     if (!session) {
       socket.close(CLOSE_UNAUTHENTICATED);
+      return;
+    }
+    // A display's session belongs to the owner, whose events it must not receive.
+    if (session.displayStoreId !== null) {
+      socket.close(CLOSE_FORBIDDEN);
       return;
     }
     context.live.addSocket(socket, session);

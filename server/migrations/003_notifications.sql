@@ -6,7 +6,20 @@ CREATE TABLE notifications (
   type TEXT NOT NULL,
   params TEXT NOT NULL CHECK (json_valid(params)),
   link TEXT NOT NULL,
+  -- A notification replaces the recipient's earlier one with the same key.
+  collapseKey TEXT,
   createdAt INTEGER NOT NULL,
   readAt INTEGER
 ) STRICT;
 CREATE INDEX notificationsByUser ON notifications (userId, id);
+CREATE INDEX unreadNotifications ON notifications (userId, id) WHERE readAt IS NULL;
+CREATE INDEX notificationsByActor ON notifications (actorId) WHERE actorId IS NOT NULL;
+CREATE INDEX notificationsByAge ON notifications (createdAt);
+CREATE UNIQUE INDEX oneNotificationPerCollapseKey ON notifications (userId, collapseKey)
+WHERE collapseKey IS NOT NULL;
+
+CREATE TABLE mutedCategories (
+  userId TEXT NOT NULL REFERENCES users (id),
+  category TEXT NOT NULL,
+  PRIMARY KEY (userId, category)
+) STRICT, WITHOUT ROWID;

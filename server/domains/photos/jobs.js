@@ -1,1 +1,3 @@
-export const jobs = [];
+import { deleteExpiredPhotos } from './storage.js';
+
+export const jobs = [deleteExpiredPhotos];
