@@ -1,6 +1,7 @@
 import { i18n } from '@dangbeon/locales';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/account/CrashBoundary';
 import { ToastProvider } from './src/components/ui/Toast';
 import { ServicesContext } from './src/device/ServicesContext';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
@@ -15,9 +16,11 @@ export function App({ services }) {
         <SafeAreaProvider>
           <LanguageProvider>
             <ToastProvider>
-              <SessionProvider>
-                <SessionSwitch />
-              </SessionProvider>
+              <CrashBoundary>
+                <SessionProvider>
+                  <SessionSwitch />
+                </SessionProvider>
+              </CrashBoundary>
             </ToastProvider>
           </LanguageProvider>
         </SafeAreaProvider>

@@ -5,7 +5,7 @@ import { toOwnUserView } from '../users/views.js';
 import { listUserSessions } from './queries.js';
 import { endOtherSessions, endOwnSession, endSession } from './sessions.js';
 import { redeemSignInCode, sendSignInCode } from './signInCodes.js';
-import { toSessionView } from './views.js';
+import { toSessionViews } from './views.js';
 
 /** Mounted under `/auth`, before authentication. */
 export const signInRouter = Router();
@@ -26,7 +26,7 @@ export const router = Router();
 
 router.get('/me/sessions', (req, res) => {
   const sessions = listUserSessions(req.context.db, req.user.id);
-  res.json({ items: sessions.map((session) => toSessionView(session, req.session.id)) });
+  res.json({ items: toSessionViews(sessions, req.session.id) });
 });
 
 router.delete('/me/sessions/others', async (req, res) => {

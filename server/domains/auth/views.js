@@ -1,6 +1,6 @@
 import { toIsoInstant } from '@dangbeon/rules/time.js';
 
-export function toSessionView(session, currentSessionId) {
+function toSessionView(session, currentSessionId) {
   return {
     id: session.id,
     deviceName: session.deviceName,
@@ -9,4 +9,11 @@ export function toSessionView(session, currentSessionId) {
     createdAt: toIsoInstant(session.createdAt),
     lastUsedAt: toIsoInstant(session.lastUsedAt),
   };
+}
+
+/** Puts the current session first and keeps the order of the rest. */
+export function toSessionViews(sessions, currentSessionId) {
+  return sessions
+    .map((session) => toSessionView(session, currentSessionId))
+    .sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
 }

@@ -1,24 +1,23 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/users';
-import { Button, Card, Page, PersonRow, Scroll } from '../../components/ui';
-import { useSession } from '../../store/SessionProvider';
+import { DeletionNotice } from '../../components/account/DeletionNotice';
+import { MoreMenu } from '../../components/account/MoreMenu';
+import { ProfileHero } from '../../components/account/ProfileHero';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { Page, Scroll, Text } from '../../components/ui';
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  const me = useMe();
-  const { signOut } = useSession();
   return (
     <Page title={t('common.tabs.more')}>
       <Scroll>
-        <Card>
-          <PersonRow name={me.name} photoUrl={me.photoUrl} detail={me.email} />
-        </Card>
-        <Button
-          variant="dangerTinted"
-          icon="log-out-outline"
-          label={t('auth.signOut')}
-          onPress={signOut}
-        />
+        <DeletionNotice />
+        <ProfileHero />
+        <MoreMenu />
+        <SignOutButton />
+        <Text variant="caption" color="secondary" centered>
+          {t('account.more.version', { version: Constants.expoConfig.version })}
+        </Text>
       </Scroll>
     </Page>
   );

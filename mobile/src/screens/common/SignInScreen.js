@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { redeemSignInCode, requestSignInCode } from '../../api/auth';
 import { AuthPage } from '../../components/auth/AuthPage';
+import { PasskeySignIn } from '../../components/auth/PasskeySignIn';
 import { SignInStep } from '../../components/auth/SignInStep';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Layout';
@@ -57,20 +58,23 @@ export function SignInScreen() {
       {isCodeSent ? (
         <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
       ) : (
-        <SignInStep
-          title={t('auth.signIn.title')}
-          intro={t('auth.signIn.intro')}
-          label={t('auth.signIn.email')}
-          icon="mail-outline"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={email}
-          onChange={setEmail}
-          submitLabel={t('auth.signIn.sendCode')}
-          onSubmit={sendCode}
-        />
+        <>
+          <SignInStep
+            title={t('auth.signIn.title')}
+            intro={t('auth.signIn.intro')}
+            label={t('auth.signIn.email')}
+            icon="mail-outline"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={email}
+            onChange={setEmail}
+            submitLabel={t('auth.signIn.sendCode')}
+            onSubmit={sendCode}
+          />
+          <PasskeySignIn />
+        </>
       )}
     </AuthPage>
   );

@@ -1,9 +1,10 @@
 import { profileInput } from '@dangbeon/rules/inputs/users.js';
 import { useTranslation } from 'react-i18next';
 import { useEditProfile } from '../../api/users';
+import { ProfileFields } from '../../components/account/ProfileFields';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { RoleSelect } from '../../components/auth/RoleSelect';
-import { Button, DateInput, Field, Notice, Text, useSchemaForm } from '../../components/ui';
+import { Button, Field, Notice, Text, useSchemaForm } from '../../components/ui';
 import { useSession } from '../../store/SessionProvider';
 
 export function WelcomeScreen() {
@@ -20,21 +21,7 @@ export function WelcomeScreen() {
         {t('auth.welcome.title')}
       </Text>
       <Field form={form} name="role" label={t('auth.welcome.role')} input={RoleSelect} />
-      <Field
-        form={form}
-        name="name"
-        label={t('auth.welcome.name')}
-        icon="person-outline"
-        autoComplete="name"
-      />
-      <Field
-        form={form}
-        name="birthDate"
-        label={t('auth.welcome.birthDate')}
-        hint={t('auth.welcome.birthDateHint')}
-        input={DateInput}
-        isOptional
-      />
+      <ProfileFields form={form} />
       <Notice tone="bad" message={form.errorMessage} />
       <Button large label={t('auth.welcome.submit')} onPress={form.submit} />
       <Button variant="plain" label={t('auth.signOut')} onPress={signOut} />
