@@ -18,7 +18,7 @@ CREATE TABLE stores (
 ) STRICT;
 CREATE INDEX storesByOwner ON stores (ownerId);
 -- Covers the nearby search, which ranks stores without reading their rows.
-CREATE INDEX openStoresByPosition ON stores (lat, lng, category, ownerId)
+CREATE INDEX openStoresByPosition ON stores (lat, lng, category, ownerId, id)
 WHERE openToApply = 1 AND archivedAt IS NULL;
 
 -- The one definition of a store that searches show and that takes applications.

@@ -1,10 +1,12 @@
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { findMembership, updateMembership } from '../memberships/queries.js';
+import { assertPeriodOpen } from '../periods/closedPeriods.js';
+import { cancelPendingRequests } from '../requests/cancellation.js';
+import { cancelShiftsAfter } from '../schedule/shiftWrites.js';
 import { notifyStaffMember, publishTermsChange } from '../staff/memberships.js';
 import { findCheckInDateAfter } from '../staff/queries.js';
-import { assertPeriodOpen } from '../periods/closedPeriods.js';
-import { endMembership } from './endMembership.js';
+import { endMembership, getEndOfDay } from './endMembership.js';
 
 function getActiveMembership(db, membershipId) {
   const membership = findMembership(db, membershipId);
@@ -27,6 +29,8 @@ function assertValidLastDay(db, membership, endDate, today) {
 }
 
 function scheduleLastDay(context, store, membership, endDate) {
+  cancelPendingRequests(context, store, membership.workerId, endDate);
+  cancelShiftsAfter(context, store, membership.id, getEndOfDay(endDate));
   updateMembership(context.db, { ...membership, endDate });
   notifyStaffMember(context, store, membership, { name: 'lastDaySet', params: { endDate } });
   publishTermsChange(context, store, membership.workerId);
