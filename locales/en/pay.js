@@ -1,4 +1,109 @@
 export default {
+  title: 'Expected Pay',
+  dateRange: '{{from, monthDay}} – {{to, monthDay}}',
+  payDate: 'Payday {{date, date}}',
+  mixedPeriods: 'Periods that include {{date, monthDay}}',
+  mixedPeriodsCaption: 'Each store has its own payday',
+  previousPeriod: 'Previous period',
+  nextPeriod: 'Next period',
+  store: 'Store',
+  allStores: 'All stores',
+  byStore: 'By store',
+  storeDetail: '{{from, monthDay}} – {{to, monthDay}} · paid {{payDate, monthDay}}',
+  storeCount_one: '{{count}} store',
+  storeCount_other: '{{count}} stores',
+  expectedNet: 'Expected net pay',
+  earned: 'Earned',
+  toCome: 'Still to come',
+  earnedShare: 'Share already earned',
+  withLawAdditions: '{{amount, won}} with what the law adds',
+  breakdown: 'Breakdown',
+  totalBreakdown: 'Total of all stores',
+  employmentFrom: '{{title}} (hired {{date, date}})',
+  lastDay: 'Your last day here: {{date, date}}.',
+  hours: 'Hours',
+  hoursDetail: '{{minutes, duration}} worked so far',
+  emptyLine: 'None in this period',
+  lineSheetTitle: 'How it adds up',
+  gross: 'Gross pay',
+  totalDeductions: 'Deductions',
+  net: 'Net pay',
+  unconfirmed_one:
+    '{{amount, won}} is unconfirmed: the owner has yet to review {{count}} flagged record.',
+  unconfirmed_other:
+    '{{amount, won}} is unconfirmed: the owner has yet to review {{count}} flagged records.',
+  belowMinimumWage:
+    'Your hourly wage of {{hourlyWage, won}} is under the minimum wage of {{minimumWage, won}}.',
+  card: {
+    title: 'This month’s expected pay',
+    payDate: 'Payday {{date, monthDay}}',
+    earned: 'Earned {{amount, won}}',
+    toCome: 'To come {{amount, won}}',
+  },
+  empty: {
+    noStoreTitle: 'No pay yet',
+    noStoreBody: 'Once a store hires you, your expected pay appears here.',
+    findStores: 'Find Stores',
+    noPeriodTitle: 'Nothing in this period',
+    noPeriodBody:
+      'You were not employed at a store at this time. Use the arrows to see another period.',
+  },
+  law: {
+    title: 'Also owed by law',
+    body: 'A store with 5 or more employees must add these to the pay above.',
+    gross: 'Gross with these',
+    net: 'Net with these',
+  },
+  chart: {
+    title: 'Gross pay by week',
+    amount: '{{thousands, number}}k',
+    bar: '{{from, monthDay}} to {{to, monthDay}}: {{earned, won}} earned of {{expected, won}}',
+  },
+  weeks: {
+    title: 'Allowance by week',
+    status: {
+      earned: 'Earned',
+      attainable: 'On track',
+      underHours: 'Under 15 h',
+      absent: 'Missed shift',
+    },
+    reason: {
+      earned: '{{scheduledMinutes, duration}} scheduled, and every shift attended.',
+      attainable:
+        '{{scheduledMinutes, duration}} scheduled, {{attendedCount}} of {{shiftCount}} attended. Attend the rest to earn it.',
+      underHours:
+        '{{scheduledMinutes, duration}} scheduled, not counting breaks. The allowance needs 15 h.',
+      absent: 'No check-in on {{dates}}. The allowance needs every shift attended.',
+    },
+    deferred: 'This week ends in the next period, so its allowance is paid then.',
+    none: 'No week of this period has a published shift.',
+  },
+  rules: {
+    base: 'The time from check-in to check-out, less the break, at that day’s wage. A shift belongs to the day on which it starts.',
+    night:
+      'At a store with 5 or more employees, time between 22:00 and 06:00 earns 50% more. The break comes out of daytime first.',
+    weeklyAllowance:
+      'Earned for a Monday–Sunday week with 15 or more scheduled hours and every shift attended. At most 40 hours count. Arriving late still counts as attending.',
+    overtime: 'Time over 8 hours in a day, or over 40 hours in a week, earns 50% more.',
+    holiday: 'Work on a public holiday earns 50% more, and 100% more after 8 hours.',
+  },
+  entries: {
+    times: '{{startAt, time}}–{{endAt, time}}',
+    break: 'break {{minutes, duration}}',
+    open: 'Working',
+    scheduled: 'Scheduled',
+    flagged: 'Unconfirmed',
+    none: 'No time in this period counts toward this line.',
+  },
+  notes: {
+    rounding:
+      'Each line is rounded once per period, so a part of it can differ by ₩1. Deductions are cut down to ₩10.',
+    excluded:
+      'Not included: paid holidays and annual leave, hours over a part-timer’s contract, and wage income tax.',
+    unconfirmedRates: 'Some deduction rates for this period are not confirmed yet.',
+    unpublishedHolidays:
+      'Lunar and substitute holidays of this year are not known yet, so their premium is missing.',
+  },
   lines: {
     base: 'Base pay',
     night: 'Night premium',

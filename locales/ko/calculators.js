@@ -1,1 +1,1 @@
-export default {};
+export default { title: '계산기' };

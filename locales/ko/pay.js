@@ -1,4 +1,103 @@
 export default {
+  title: '예상 급여',
+  dateRange: '{{from, monthDay}} ~ {{to, monthDay}}',
+  payDate: '급여일 {{date, date}}',
+  mixedPeriods: '{{date, monthDay}}이 속한 기간',
+  mixedPeriodsCaption: '매장마다 급여일이 달라요',
+  previousPeriod: '이전 기간',
+  nextPeriod: '다음 기간',
+  store: '매장',
+  allStores: '전체 매장',
+  byStore: '매장별 급여',
+  storeDetail: '{{from, monthDay}} ~ {{to, monthDay}} · {{payDate, monthDay}} 지급',
+  storeCount_other: '매장 {{count}}곳',
+  expectedNet: '예상 실수령액',
+  earned: '지금까지 번 돈',
+  toCome: '앞으로 벌 돈',
+  earnedShare: '지금까지 번 비율',
+  withLawAdditions: '법정 가산수당 포함 {{amount, won}}',
+  breakdown: '급여 내역',
+  totalBreakdown: '전체 매장 합계',
+  employmentFrom: '{{title}} ({{date, date}} 입사)',
+  lastDay: '이 매장의 마지막 근무일은 {{date, date}}이에요.',
+  hours: '근무 시간',
+  hoursDetail: '지금까지 {{minutes, duration}} 근무',
+  emptyLine: '이 기간에는 없어요',
+  lineSheetTitle: '계산 근거',
+  gross: '세전 급여',
+  totalDeductions: '공제',
+  net: '실수령액',
+  unconfirmed_other: '{{amount, won}}은 미확정이에요. 사장님이 확인할 기록이 {{count}}건 남았어요.',
+  belowMinimumWage: '시급 {{hourlyWage, won}}이 최저임금 {{minimumWage, won}}보다 낮아요.',
+  card: {
+    title: '이번 달 예상 급여',
+    payDate: '급여일 {{date, monthDay}}',
+    earned: '번 돈 {{amount, won}}',
+    toCome: '벌 돈 {{amount, won}}',
+  },
+  empty: {
+    noStoreTitle: '아직 급여가 없어요',
+    noStoreBody: '매장에 채용되면 여기에서 예상 급여를 볼 수 있어요.',
+    findStores: '매장 찾기',
+    noPeriodTitle: '이 기간에는 급여가 없어요',
+    noPeriodBody: '이 기간에 소속된 매장이 없어요. 화살표를 눌러 다른 기간을 확인해 보세요.',
+  },
+  law: {
+    title: '법에 따라 더 받을 수당',
+    body: '5인 이상 사업장은 위 급여에 이 수당을 더해 지급해야 해요.',
+    gross: '수당 포함 세전 급여',
+    net: '수당 포함 실수령액',
+  },
+  chart: {
+    title: '주별 세전 급여',
+    amount: '{{tenThousands, number}}만',
+    bar: '{{from, monthDay}}부터 {{to, monthDay}}까지: {{expected, won}} 중 {{earned, won}} 확정',
+  },
+  weeks: {
+    title: '주별 주휴수당',
+    status: {
+      earned: '조건 충족',
+      attainable: '받을 예정',
+      underHours: '15시간 미만',
+      absent: '결근',
+    },
+    reason: {
+      earned: '소정근로 {{scheduledMinutes, duration}}, 모든 근무에 출근했어요.',
+      attainable:
+        '소정근로 {{scheduledMinutes, duration}}, {{shiftCount}}번 중 {{attendedCount}}번 출근했어요. 남은 근무에 모두 출근하면 받아요.',
+      underHours:
+        '휴게 시간을 뺀 소정근로가 {{scheduledMinutes, duration}}이에요. 15시간 이상이어야 받아요.',
+      absent: '{{dates}} 출근 기록이 없어요. 모든 근무에 출근해야 받아요.',
+    },
+    deferred: '이 주는 다음 급여 기간에 끝나서 주휴수당도 그때 지급돼요.',
+    none: '이 기간에는 공개된 근무가 없어요.',
+  },
+  rules: {
+    base: '출근부터 퇴근까지에서 휴게 시간을 빼고 그날의 시급을 곱해요. 근무는 시작한 날짜에 속해요.',
+    night:
+      '5인 이상 사업장은 22:00~06:00 근무에 시급의 50%를 더 줘요. 휴게 시간은 낮 시간에서 먼저 빼요.',
+    weeklyAllowance:
+      '월요일부터 일요일까지 소정근로가 15시간 이상이고 모든 근무에 출근하면 받아요. 40시간까지만 계산하고, 지각해도 출근으로 봐요.',
+    overtime: '하루 8시간 또는 주 40시간을 넘는 근무에는 시급의 50%를 더 줘요.',
+    holiday: '공휴일 근무에는 시급의 50%를, 8시간을 넘는 부분에는 100%를 더 줘요.',
+  },
+  entries: {
+    times: '{{startAt, time}}~{{endAt, time}}',
+    break: '휴게 {{minutes, duration}}',
+    open: '근무 중',
+    scheduled: '예정',
+    flagged: '미확정',
+    none: '이 기간에는 이 항목에 해당하는 근무가 없어요.',
+  },
+  notes: {
+    rounding:
+      '항목마다 기간 합계를 한 번만 반올림해서 세부 금액은 1원 차이가 날 수 있어요. 공제액은 10원 미만을 버려요.',
+    excluded:
+      '유급휴일수당과 연차수당, 단시간 근로자의 초과근로 가산, 근로소득세는 계산하지 않아요.',
+    unconfirmedRates: '이 기간의 공제 요율 중 일부는 아직 확정되지 않았어요.',
+    unpublishedHolidays:
+      '이 해의 음력 공휴일과 대체공휴일은 아직 알 수 없어 가산수당에서 빠져 있어요.',
+  },
   lines: {
     base: '기본급',
     night: '야간수당',

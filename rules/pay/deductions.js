@@ -4,6 +4,12 @@ const DEDUCTION_UNIT = 10;
 const PENSION_BASIS_UNIT = 1000;
 const LOCAL_TAX_PERCENT_OF_INCOME_TAX = 10;
 
+const RATE_FIELDS_BY_INSURANCE = {
+  none: [],
+  withholding3_3: ['withholdingPercent'],
+  fourInsurances: ['pensionPercent', 'healthPercent', 'carePercentOfHealth', 'employmentPercent'],
+};
+
 /**
  * `amount` is `percent` of `basis`, truncated to 10 won.
  * @typedef {{ key: string, basis: number, percent: number, amount: number }} Deduction
@@ -43,4 +49,8 @@ export function listDeductions(gross, insurance, ratesRow) {
   if (insurance === 'withholding3_3') return listWithholdingTaxes(gross, ratesRow);
   if (insurance === 'fourInsurances') return listInsurancePremiums(gross, ratesRow);
   return [];
+}
+
+export function hasUnconfirmedRate(insurance, ratesRow) {
+  return RATE_FIELDS_BY_INSURANCE[insurance].some((field) => ratesRow.unconfirmed.includes(field));
 }

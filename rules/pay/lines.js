@@ -2,6 +2,9 @@ import { sumBy } from './money.js';
 import { listSegmentAmounts } from './segments.js';
 import { toAllowanceSegment } from './weeklyAllowance.js';
 
+/** The lines that make up `gross`. The others are what the law adds to it. */
+export const GROSS_LINE_KEYS = ['base', 'night', 'weeklyAllowance'];
+
 /** For each line that is paid by the minute: the PayEntry fields it pays, and at what percent. */
 const PERCENT_BY_FIELD = {
   base: { minutes: 100 },

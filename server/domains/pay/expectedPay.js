@@ -1,6 +1,6 @@
 import { sumPayTotals } from '@dangbeon/rules/pay/totals.js';
 import { listWeeklyGross } from '@dangbeon/rules/pay/weeklyGross.js';
-import { toKoreanDate } from '@dangbeon/rules/time.js';
+import { addDays, addMonths, toKoreanDate } from '@dangbeon/rules/time.js';
 import { listWorkerMemberships } from '../memberships/queries.js';
 import { findStore } from '../stores/queries.js';
 import { getMembershipStatement, getStorePayPeriod, isStatementRelevant } from './statements.js';
@@ -34,6 +34,24 @@ function getStorePay(context, storeId, memberships, date) {
   };
 }
 
+/**
+ * Returns the nearest dates on which another period is shown. Stepping through them skips no store's
+ * period, and crosses a gap between jobs in one step.
+ */
+function getAdjacentDates(date, stores, memberships) {
+  const otherMemberships = memberships.filter((membership) =>
+    stores.every((store) => store.storeId !== membership.storeId),
+  );
+  const candidates = [
+    ...stores.flatMap((store) => [addDays(store.from, -1), store.payDate]),
+    ...otherMemberships.flatMap(({ startDate, endDate }) => [startDate, endDate ?? startDate]),
+  ].sort();
+  return {
+    previousDate: candidates.findLast((candidate) => candidate < date) ?? addMonths(date, -1),
+    nextDate: candidates.find((candidate) => candidate > date) ?? addMonths(date, 1),
+  };
+}
+
 /** Returns the worker's pay at each store, for that store's own period containing `date`. */
 export function getExpectedPay(context, workerId, date = toKoreanDate(context.clock.now())) {
   const memberships = listWorkerMemberships(context.db, workerId);
@@ -42,6 +60,7 @@ export function getExpectedPay(context, workerId, date = toKoreanDate(context.cl
     .filter((store) => store.statements.length > 0);
   return {
     date,
+    ...getAdjacentDates(date, stores, memberships),
     hasMemberships: memberships.length > 0,
     stores,
     total: sumEarnedAndExpected(stores),

@@ -1,1 +1,5 @@
-export const routes = [];
+import { ExpectedPayScreen } from '../../screens/worker/ExpectedPayScreen';
+
+export const routes = [
+  { name: 'ExpectedPay', path: 'pay', component: ExpectedPayScreen, role: 'worker' },
+];
