@@ -1,1 +1,173 @@
-export default { title: '계산기' };
+export default {
+  title: '계산기',
+  calculate: '계산하기',
+  kind: '계산 종류',
+  kinds: { severance: '퇴직금', weekly: '주휴수당', unemployment: '실업급여' },
+  results: { severance: '퇴직금', weekly: '주휴수당', unemployment: '실업급여' },
+  scope: '계산 대상',
+  scopes: { individual: '개인', store: '매장 전체' },
+  store: '매장',
+  source: {
+    label: '근무 기록 불러오기',
+    manual: '직접 입력',
+    manualDetail: '기록 없이 계산해요',
+    since: '{{startDate, date}} 입사',
+    ended: '{{startDate, date}} ~ {{endDate, date}}',
+    search: '이름으로 검색',
+    more: '더 보기',
+  },
+  week: { previous: '이전 주', next: '다음 주', caption: '공개된 근무표 기준' },
+  fields: {
+    startDate: '입사일',
+    lastDay: '마지막 근무일',
+    threeMonthPay: '최근 3개월 급여',
+    recordedPay: '기록된 급여',
+    unrecordedPay: '기록이 없는 기간의 급여',
+    weeklyHours: '주 근무 시간',
+    hourlyWage: '시급',
+    attendedAll: '모든 근무에 출근',
+    averageDailyWage: '1일 평균임금',
+    dailyHours: '1일 근무 시간',
+    age: '퇴사 당시 만 나이',
+    insuredYears: '고용보험 가입 기간',
+    disabled: '장애인 등록',
+  },
+  hints: {
+    threeMonthPay: '수당을 포함한 세전 금액이에요.',
+    averageHours: '휴게 시간을 뺀 평균이에요.',
+    scheduledHours: '휴게 시간을 뺀 월요일~일요일 소정근로시간이에요.',
+    legalMinimum: '통상임금 기준 법정 최저액을 확인할 때 써요.',
+    averageDailyWage: '최근 3개월 급여 ÷ 그 기간의 총 일수예요.',
+    dailyHours: '주 근무 시간 ÷ 5예요.',
+    insuredYears: '기록에 없는 직장의 가입 기간도 더해 주세요.',
+  },
+  units: { won: '원', hours: '시간', years: '년', age: '세' },
+  quantities: {
+    won: '{{count, won}}',
+    hours: '{{count}}시간',
+    days_other: '{{count, number}}일',
+    years_other: '{{count, number}}년',
+    age: '{{count}}세',
+  },
+  yes: '예',
+  no: '아니요',
+  coverage: {
+    full: '{{window.from, monthDay}}부터 {{window.to, monthDay}}까지 {{windowDays}}일의 기록이 모두 있어요.',
+    severance:
+      '{{windowDays}}일 중 {{recordedDays}}일({{recorded.from, monthDay}} ~ {{recorded.to, monthDay}})만 기록이 있어요. {{window.from, monthDay}} ~ {{window.to, monthDay}} 중 나머지 기간의 급여를 입력해 주세요.',
+    unemployment:
+      '{{windowDays}}일 중 {{recordedDays}}일({{recorded.from, monthDay}} ~ {{recorded.to, monthDay}})만 기록이 있어요. 1일 평균임금이 전체 기간에도 맞는지 확인해 주세요.',
+    none: '{{windowDays}}일 중 기록이 있는 날이 없어요. {{window.from, monthDay}} ~ {{window.to, monthDay}}의 급여와 근무 시간을 입력해 주세요.',
+    estimate: '같은 수준으로 추정: {{amount, won}}',
+    otherLastDay: '아래 값은 마지막 근무일이 {{date, date}}일 때의 기록이에요.',
+    refill: '기록 다시 불러오기',
+  },
+  staff: {
+    lastDay: '마지막 근무일 (전 직원 기준)',
+    hint: '직원을 누르면 값을 확인하거나 고칠 수 있어요.',
+    incomplete: '입력 필요',
+    edited: '수정함',
+    missing: '빠진 값: {{fields}}',
+    incompleteCount_other: '{{count}}명은 빠진 값이 있어 합계에 넣지 않았어요.',
+    emptyTitle: '이 날짜에는 직원이 없어요',
+    emptyBody: '다른 날짜를 고르거나 개인으로 계산해 보세요.',
+    legalMinimum: '법정 최저액 {{amount, won}}',
+    legalMinimumTotal: '법정 최저액 적용 시 {{amount, won}}',
+  },
+  result: {
+    title: '계산 결과',
+    estimate: '예상 금액',
+    steps: '계산 과정',
+    inputs: '입력한 값',
+    edit: '고쳐서 다시 계산',
+    legalMinimum:
+      '법정 최저액은 {{amount, won}}이에요. 통상임금이 평균임금보다 높으면 통상임금으로 계산해야 해요.',
+    deleteTitle: '이 계산을 삭제할까요?',
+    deleteBody: '저장된 계산에서만 지워져요. 근무 기록과 급여는 그대로예요.',
+  },
+  notes: {
+    severance: '예상 금액이에요. 상여금과 연차수당은 3개월분을 급여에 더해야 반영돼요.',
+    weekly: '한 주에 대한 예상 금액이에요. 지각이나 조퇴도 출근으로 봐요.',
+    unemployment:
+      '예상 금액이에요. 고용보험 피보험 단위기간이 180일 이상이고 자발적 퇴사가 아니어야 받을 수 있어요. 실제 금액은 고용센터에서 정해요.',
+  },
+  saved: {
+    title: '저장된 계산',
+    privacy: '내 계산은 나만 볼 수 있어요.',
+    emptyTitle: '아직 계산한 내역이 없어요',
+    emptyBody: '계산할 때마다 여기에 저장되고 나만 볼 수 있어요.',
+    open: '계산기 열기',
+  },
+  steps: {
+    daysEmployed: {
+      label: '재직 일수',
+      formula: '{{from, date}} ~ {{to, date}}, 첫날과 마지막 날 포함',
+    },
+    windowDays: { label: '최근 3개월', formula: '{{from, date}} ~ {{to, date}}' },
+    windowPay: {
+      label: '최근 3개월 급여',
+      formula: '{{threeMonthPay, won}} + {{unrecordedPay, won}}',
+    },
+    averageDailyWage: {
+      label: '1일 평균임금',
+      formula: '{{pay, won}} ÷ {{windowDays}}일, 0.01원 단위로 올림',
+    },
+    severance: {
+      label: '퇴직금',
+      formula: '{{dailyWage, won}} × 30 × {{daysEmployed, number}} ÷ 365',
+    },
+    ordinaryDailyWage: {
+      label: '1일 통상임금',
+      formula: '{{hourlyWage, won}} × {{hours}}시간 ÷ 5',
+    },
+    legalMinimum: {
+      label: '법정 최저액',
+      formula: '{{dailyWage, won}} × 30 × {{daysEmployed, number}} ÷ 365',
+    },
+    countedHours: { label: '인정 시간', formula: '소정근로 {{weeklyHours}}시간, 최대 40시간' },
+    weeklyAllowance: { label: '주휴수당', formula: '{{hours}}시간 ÷ 40 × 8 × {{hourlyWage, won}}' },
+    wageShare: {
+      label: '평균임금의 60%',
+      formula: '{{averageDailyWage, won}} × 60%, 원 미만 버림',
+    },
+    floor: {
+      label: '1일 하한액',
+      formula: '{{floorPerHour, won}} × {{hours}}시간 (올림, 최대 8시간)',
+    },
+    ceiling: { label: '1일 상한액', formula: '{{lastDay, date}} 기준' },
+    unconfirmedCeiling: {
+      label: '1일 상한액',
+      formula: '{{lastDay, date}} 기준, 아직 확정되지 않은 값',
+    },
+    dailyBenefit: {
+      label: '1일 구직급여',
+      formula: '{{wageShare, won}}에 상한 {{ceiling, won}}, 하한 {{floor, won}} 적용 (하한 우선)',
+    },
+    benefitDays: {
+      label: '소정급여일수',
+      formula: '만 {{age}}세, 가입 기간 {{insuredYears, number}}년',
+    },
+    disabledBenefitDays: {
+      label: '소정급여일수',
+      formula: '장애인, 가입 기간 {{insuredYears, number}}년',
+    },
+    totalBenefit: { label: '총 수급액', formula: '{{dailyBenefit, won}} × {{benefitDays}}일' },
+  },
+  reasons: {
+    underOneYear:
+      '1년 이상 근무 조건을 채우지 못했어요. 365일 중 {{days}}일 재직했고, {{eligibleDate, date}}까지 일하면 채워져요.',
+    underAverageHours: '주 15시간 이상 조건을 채우지 못했어요. 주 평균 {{weeklyHours}}시간이에요.',
+    noPay: '최근 3개월 급여가 0원이에요.',
+    underScheduledHours:
+      '주 15시간 이상 조건을 채우지 못했어요. 소정근로가 {{weeklyHours}}시간이에요.',
+    missedShift: '출근하지 않은 근무가 있어요.',
+  },
+  validation: {
+    kind: '퇴직금, 주휴수당, 실업급여 중에서 골라 주세요.',
+    lastDayBeforeStart: '마지막 근무일은 입사일보다 빠를 수 없어요.',
+  },
+  errors: {
+    noStaff: '{{date, date}}에는 이 매장에 재직 중인 직원이 없어요.',
+    notOnStaff: '{{date, date}}에 이 매장에 재직하지 않은 직원이 포함돼 있어요.',
+  },
+};

@@ -28,6 +28,20 @@ export function listWeekCosts(db, storeId, weekStart, weekShifts) {
   });
 }
 
+function loadWeek(db, membership, weekStart) {
+  const week = { from: weekStart, to: addDays(weekStart, DAYS_PER_WEEK - 1) };
+  return {
+    hourlyWage: resolveTerm(listMembershipTerms(db, membership.id), 'hourlyWage', week.to),
+    shifts: listPublishedShifts(db, membership, week),
+    records: listWorkedRecords(db, membership, week),
+  };
+}
+
+export function getWeeklyAllowance({ db, clock }, membership, weekStart) {
+  const { hourlyWage, shifts, records } = loadWeek(db, membership, weekStart);
+  return assessWeeklyAllowance(listShiftOutcomes(shifts, records, clock.now()), hourlyWage);
+}
+
 /**
  * Returns the membership's WeeklyAllowance `before` and `after` a proposed change to one week.
  * @param {object} change
@@ -37,11 +51,7 @@ export function listWeekCosts(db, storeId, weekStart, weekShifts) {
  */
 export function previewWeeklyAllowance({ db, clock }, membership, weekStart, change) {
   const { removedShiftIds = [], addedShifts = [], attendedShiftIds = [] } = change;
-  const week = { from: weekStart, to: addDays(weekStart, DAYS_PER_WEEK - 1) };
-  const hourlyWage = resolveTerm(listMembershipTerms(db, membership.id), 'hourlyWage', week.to);
-  const records = listWorkedRecords(db, membership, week);
-  const shifts = listPublishedShifts(db, membership, week);
-
+  const { hourlyWage, shifts, records } = loadWeek(db, membership, weekStart);
   const proposedShifts = [...shifts, ...addedShifts]
     .filter((shift) => !removedShiftIds.includes(shift.id))
     .sort(compareByStart);

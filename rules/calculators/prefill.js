@@ -1,0 +1,146 @@
+/** Derives calculator inputs from records. An input that the records cannot give is null. */
+import { sumBy } from '../pay/money.js';
+import { resolveTerm } from '../terms.js';
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '../time.js';
+import { convertMinutesToHours, WORKDAYS_PER_WEEK } from './hours.js';
+import {
+  countDaysInclusive,
+  DAYS_PER_YEAR,
+  divideToHundredths,
+  getAverageWageWindow,
+} from './severance.js';
+
+/** A daily average over part of the window is prefilled only from this many days or more. */
+const MIN_AVERAGED_DAY_COUNT = 7;
+
+function getEarlierDate(first, second) {
+  return first < second ? first : second;
+}
+
+function getLaterDate(first, second) {
+  return first > second ? first : second;
+}
+
+/**
+ * @typedef {object} Coverage
+ * @property {{ from: string, to: string }} window The last three months, from `startDate` at most.
+ * @property {number} windowDays
+ * @property {{ from: string, to: string } | null} recorded The part of `window` that has records.
+ * @property {number} recordedDays
+ */
+
+/**
+ * @param {{ recordsFrom: string | null }} dates `recordsFrom` is null without any record.
+ * @returns {Coverage}
+ */
+export function getRecordCoverage({ startDate, lastDay, recordsFrom, today }) {
+  const from = getLaterDate(getAverageWageWindow(lastDay).from, startDate);
+  const wageWindow = { from, to: lastDay };
+  const range = recordsFrom && {
+    from: getLaterDate(from, recordsFrom),
+    to: getEarlierDate(lastDay, today),
+  };
+  const recorded = range && range.from <= range.to ? range : null;
+  return {
+    window: wageWindow,
+    windowDays: countDaysInclusive(wageWindow),
+    recorded,
+    recordedDays: recorded ? countDaysInclusive(recorded) : 0,
+  };
+}
+
+/**
+ * Averages the weeks that have a record. A week that `range` cuts short would lower the average, so
+ * it counts only when there is no whole week.
+ * @param {import('../pay/premiums.js').PayEntry[]} entries
+ */
+export function getAverageWeeklyMinutes(entries, range) {
+  const weeks = [];
+  for (let from = getWeekStart(range.from); from <= range.to; from = addDays(from, DAYS_PER_WEEK)) {
+    const to = addDays(from, DAYS_PER_WEEK - 1);
+    const weekEntries = entries.filter(({ work }) => from <= work.date && work.date <= to);
+    const isWhole = range.from <= from && to <= range.to;
+    if (weekEntries.length > 0) weeks.push({ isWhole, minutes: sumBy(weekEntries, 'minutes') });
+  }
+  if (weeks.length === 0) return null;
+  const wholeWeeks = weeks.filter((week) => week.isWhole);
+  const averagedWeeks = wholeWeeks.length > 0 ? wholeWeeks : weeks;
+  return sumBy(averagedWeeks, 'minutes') / averagedWeeks.length;
+}
+
+function listInsuredRanges({ startDate, endDate, terms }, lastDay) {
+  const lastInsuredDay = getEarlierDate(endDate ?? lastDay, lastDay);
+  const changeDates = terms
+    .map((term) => term.effectiveFrom)
+    .filter((date) => startDate < date && date <= lastInsuredDay);
+  const ends = [...changeDates.map((date) => addDays(date, -1)), lastInsuredDay];
+  return [startDate, ...changeDates]
+    .map((from, index) => ({ from, to: ends[index] }))
+    .filter(
+      ({ from, to }) => from <= to && resolveTerm(terms, 'insurance', from) === 'fourInsurances',
+    );
+}
+
+/**
+ * Counts the years under the four insurances, rounded down to 0.01. A day in two jobs counts once.
+ * @param {Array<{ startDate: string, endDate: string | null, terms: object[] }>} memberships
+ */
+export function countInsuredYears(memberships, lastDay) {
+  const ranges = memberships
+    .flatMap((membership) => listInsuredRanges(membership, lastDay))
+    .sort((first, second) => first.from.localeCompare(second.from));
+  let dayCount = 0;
+  let firstUncountedDate = ranges[0]?.from;
+  for (const { from, to } of ranges) {
+    if (to < firstUncountedDate) continue;
+    dayCount += countDaysInclusive({ from: getLaterDate(from, firstUncountedDate), to });
+    firstUncountedDate = addDays(to, 1);
+  }
+  return Math.floor((dayCount * 100) / DAYS_PER_YEAR) / 100;
+}
+
+/**
+ * @typedef {object} WorkHistory
+ * @property {string} startDate
+ * @property {string} lastDay
+ * @property {number} hourlyWage
+ * @property {Coverage} coverage
+ * @property {number | null} recordedPay The payable gross of `coverage.recorded`.
+ * @property {number | null} weeklyMinutes
+ */
+
+/** @param {WorkHistory} history */
+export function toSeveranceInputs(history) {
+  const { startDate, lastDay, hourlyWage, coverage, recordedPay, weeklyMinutes } = history;
+  const isPartlyRecorded = recordedPay !== null && coverage.recordedDays < coverage.windowDays;
+  return {
+    startDate,
+    lastDay,
+    threeMonthPay: recordedPay,
+    ...(isPartlyRecorded && { unrecordedPay: null }),
+    weeklyHours: weeklyMinutes === null ? null : convertMinutesToHours(weeklyMinutes),
+    hourlyWage,
+  };
+}
+
+/** @param {WorkHistory} history */
+export function toUnemploymentInputs(history, { age, insuredYears }) {
+  const { lastDay, coverage, recordedPay, weeklyMinutes } = history;
+  const hasEnoughDays =
+    coverage.recordedDays >= Math.min(MIN_AVERAGED_DAY_COUNT, coverage.windowDays);
+  return {
+    lastDay,
+    averageDailyWage: hasEnoughDays
+      ? divideToHundredths(recordedPay, coverage.recordedDays) / 100
+      : null,
+    dailyHours: weeklyMinutes ? convertMinutesToHours(weeklyMinutes / WORKDAYS_PER_WEEK) : null,
+    age,
+    insuredYears,
+    disabled: false,
+  };
+}
+
+/** Extends the recorded daily average to the days of the window that have no records. */
+export function estimateUnrecordedPay(recordedPay, { windowDays, recordedDays }) {
+  return Math.round((recordedPay * (windowDays - recordedDays)) / recordedDays);
+}

@@ -1,0 +1,98 @@
+import { listMissingFields, runCalculator } from '@dangbeon/rules/calculators/index.js';
+import { sumBy } from '@dangbeon/rules/pay/money.js';
+import { v7 as createId } from 'uuid';
+import { ApiError, assertAllowed, assertFound } from '../../http/ApiError.js';
+import { findMembership } from '../memberships/queries.js';
+import { findStore } from '../stores/queries.js';
+import { listStorePrefills } from './prefill.js';
+import * as queries from './queries.js';
+
+/** Returns a membership that is the user's own or belongs to one of their stores. */
+export function getVisibleMembership(db, membershipId, userId) {
+  const membership = assertFound(findMembership(db, membershipId));
+  assertAllowed(
+    membership.workerId === userId || findStore(db, membership.storeId).ownerId === userId,
+  );
+  return membership;
+}
+
+export function getOwnRun(db, runId, userId) {
+  const run = assertFound(queries.findRun(db, runId));
+  assertAllowed(run.userId === userId);
+  return run;
+}
+
+/** Returns null for both `result` and `outcome` when an input is missing. */
+function evaluateInputs(kind, inputs, rates) {
+  if (listMissingFields(kind, inputs).length > 0) return { result: null, outcome: null };
+  const { result, ...outcome } = runCalculator(kind, inputs, rates);
+  return { result, outcome };
+}
+
+export function saveIndividualRun({ db, clock, settings }, userId, { kind, inputs, membershipId }) {
+  return db.write(() => {
+    const membership = membershipId ? getVisibleMembership(db, membershipId, userId) : null;
+    const runId = createId();
+    queries.insertRun(db, {
+      id: runId,
+      userId,
+      storeId: membership?.storeId ?? null,
+      membershipId: membership?.id ?? null,
+      kind,
+      scope: 'individual',
+      inputs,
+      ...evaluateInputs(kind, inputs, settings.rates),
+      at: clock.now(),
+    });
+    return queries.findRun(db, runId);
+  });
+}
+
+function evaluateStaff(context, store, { kind, date, overrides }) {
+  const prefills = listStorePrefills(context, store, { kind, date });
+  if (prefills.length === 0) throw new ApiError(422, 'calculators.noStaff', { date });
+
+  const membershipIds = new Set(prefills.map((prefill) => prefill.membershipId));
+  if (overrides.some((override) => !membershipIds.has(override.membershipId))) {
+    throw new ApiError(422, 'calculators.notOnStaff', { date, field: 'overrides' });
+  }
+  const editedInputs = new Map(overrides.map(({ membershipId, inputs }) => [membershipId, inputs]));
+  return prefills.map(({ membershipId, inputs: prefilledInputs }) => {
+    const inputs = editedInputs.get(membershipId) ?? prefilledInputs;
+    const isEdited = editedInputs.has(membershipId);
+    return {
+      membershipId,
+      inputs,
+      isEdited,
+      ...evaluateInputs(kind, inputs, context.settings.rates),
+    };
+  });
+}
+
+/** Each person's inputs come from the records unless `overrides` replaces them. */
+export function saveStoreRun(context, store, { kind, date, overrides }) {
+  const { db, clock } = context;
+  return db.write(() => {
+    const people = evaluateStaff(context, store, { kind, date, overrides });
+    const completePeople = people.filter((person) => person.result !== null);
+    const runId = createId();
+    queries.insertRun(db, {
+      id: runId,
+      userId: store.ownerId,
+      storeId: store.id,
+      membershipId: null,
+      kind,
+      scope: 'store',
+      inputs: { date },
+      result: sumBy(completePeople, 'result'),
+      outcome: { steps: [], reasons: [] },
+      at: clock.now(),
+    });
+    people.forEach((person) => queries.insertRunPerson(db, { runId, ...person }));
+    return queries.findRun(db, runId);
+  });
+}
+
+export function removeRun({ db }, runId, userId) {
+  return db.write(() => queries.deleteRun(db, getOwnRun(db, runId, userId).id));
+}
