@@ -44,3 +44,4 @@ CREATE INDEX coverOffersBySource ON coverOffers (sourceShiftId);
 
 CREATE INDEX openShiftsByStore ON shifts (storeId, endAt)
 WHERE workerId IS NULL AND status = 'published';
+CREATE INDEX openShiftsByEnd ON shifts (endAt) WHERE workerId IS NULL AND status = 'published';

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { HOURS_PER_WEEK } from '../availability.js';
+import { countPlaces, getNeedKey } from '../coverage/needs.js';
+import { countSpanMinutes, getShiftSpan } from '../spans.js';
+import { DAYS_PER_WEEK } from '../time.js';
+import {
+  breakMinField,
+  defineInteger,
+  describeIssue,
+  endTimeField,
+  makeClearable,
+  makeOptional,
+  startTimeField,
+} from './fields.js';
+import { weekInput } from './schedule.js';
+
+export const MAX_HEADCOUNT = 500;
+
+const MAX_TARGET_HOURS = 80;
+const MAX_NEED_COUNT = 100;
+const MAX_WEEKLY_PLACES = 3000;
+
+/** Korea has no daylight saving, so a shift is equally long on every date. */
+const REFERENCE_DATE = '2000-01-03';
+
+const hourMaskField = z
+  .string()
+  .regex(new RegExp(`^[01]{${HOURS_PER_WEEK}}$`), 'coverage.validation.hourMask');
+
+/** A null `hourMask` unsets the availability. */
+export const availabilityInput = z.object({ hourMask: hourMaskField.nullable() });
+
+/** The sheet edits one weekday and can copy it to others. */
+export const availabilityFormInput = z.object({
+  hourMask: hourMaskField,
+  copyIndexes: z.array(z.int()),
+});
+
+export const targetHoursInput = z.object({
+  targetHours: makeClearable(defineInteger({ min: 0, max: MAX_TARGET_HOURS })).nonoptional(),
+});
+
+export const openShiftsQueryInput = z.object({ cursor: z.uuid().optional() });
+
+export const needsQueryInput = weekInput.partial();
+
+export const needInput = z
+  .object({
+    start: startTimeField,
+    end: endTimeField,
+    breakMin: makeOptional(breakMinField).transform((breakMin) => breakMin ?? 0),
+    headcounts: z
+      .array(defineInteger({ min: 0, max: MAX_HEADCOUNT }))
+      .length(DAYS_PER_WEEK, 'coverage.validation.sevenDays')
+      .refine((headcounts) => headcounts.some(Boolean), 'coverage.validation.noHeadcount'),
+  })
+  .refine((need) => need.start !== need.end, {
+    ...describeIssue('schedule.validation.equalTimes'),
+    path: ['end'],
+  })
+  .refine(
+    (need) => need.breakMin < countSpanMinutes(getShiftSpan({ ...need, date: REFERENCE_DATE })),
+    { ...describeIssue('schedule.validation.breakTooLong'), path: ['breakMin'] },
+  );
+
+export const needsInput = z.object({
+  items: z
+    .array(needInput)
+    .refine(
+      (needs) => needs.length >= 1 && needs.length <= MAX_NEED_COUNT,
+      describeIssue('coverage.validation.needCount', { max: MAX_NEED_COUNT }),
+    )
+    .refine(
+      (needs) => new Set(needs.map(getNeedKey)).size === needs.length,
+      describeIssue('coverage.validation.duplicateNeed'),
+    )
+    .refine(
+      (needs) => countPlaces(needs) <= MAX_WEEKLY_PLACES,
+      describeIssue('coverage.validation.placeCount', { max: MAX_WEEKLY_PLACES }),
+    ),
+});
