@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from '@dangbeon/server/app.js';
 import { Database } from '@dangbeon/server/database.js';
+import { createSocketPushGateway } from '@dangbeon/server/gateways/push.js';
+import { LiveHub } from '@dangbeon/server/live/LiveHub.js';
 import { attachSocketServer } from '@dangbeon/server/live/socketServer.js';
 import { loadRates } from '@dangbeon/server/rates.js';
 import { pino } from 'pino';
@@ -29,12 +31,14 @@ export async function startLocalServer({
 
   const logger = pino({ level: 'warn' });
   const mail = createRecordingGateway();
-  const push = createRecordingGateway();
+  const live = new LiveHub();
+  const push = createRecordingGateway(createSocketPushGateway(live));
   const { app, context } = createApp({
     db: new Database(databasePath, logger),
     clock,
     mail,
     push,
+    live,
     logger,
     settings: {
       // WebAuthn accepts `localhost` as a relying party, but no IP address.

@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { renderScreenBoundary } from '../components/account/CrashBoundary';
 import { useColors } from '../constants/theme';
 import { useServices } from '../device/ServicesContext';
 import { useSessionEnd } from '../store/SessionProvider';
@@ -50,12 +51,13 @@ export function RoleNavigator({ role }) {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <NavigationContainer linking={linking} theme={theme}>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs">
             {() => (
               <>
                 <Tabs.Navigator
                   backBehavior="history"
+                  screenLayout={renderScreenBoundary}
                   screenOptions={{ headerShown: false }}
                   tabBar={(props) => (
                     <TabBar {...props} routes={tabRoutes} hasCheckButton={role === 'worker'} />

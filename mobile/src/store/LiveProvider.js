@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
-import { refreshForEvents, refreshQueries } from '../api/invalidation';
+import { createEventBatcher, refreshQueries } from '../api/invalidation';
 import { openLiveConnection } from '../api/liveConnection';
 import { useServices } from '../device/ServicesContext';
 import { useSession } from './SessionProvider';
@@ -15,6 +15,7 @@ export function LiveProvider({ children }) {
   const [listeners] = useState(() => new Set());
 
   useEffect(() => {
+    const batcher = createEventBatcher(queryClient);
     const connection = openLiveConnection({
       createSocket,
       url: `${serverUrl.replace('http', 'ws')}/api/v1/live`,
@@ -23,7 +24,7 @@ export function LiveProvider({ children }) {
       onEvent(event) {
         if (event.type === 'ready')
           refreshQueries(queryClient, (query) => Boolean(query.meta?.refreshOn));
-        else refreshForEvents(queryClient, [event]);
+        else batcher.addEvent(event);
         listeners.forEach((listener) => listener(event));
       },
     });
@@ -33,6 +34,7 @@ export function LiveProvider({ children }) {
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       connection.close();
+      batcher.stop();
     };
   }, [createSocket, serverUrl, credentials, expireSession, queryClient, listeners]);
 
