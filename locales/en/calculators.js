@@ -59,13 +59,11 @@ export default {
   no: 'No',
   coverage: {
     full: 'The records cover all {{windowDays}} days from {{window.from, monthDay}} to {{window.to, monthDay}}.',
-    severance:
-      'The records cover {{recordedDays}} of {{windowDays}} days ({{recorded.from, monthDay}} – {{recorded.to, monthDay}}). Enter the pay for the rest of {{window.from, monthDay}} – {{window.to, monthDay}}.',
-    unemployment:
-      'The records cover {{recordedDays}} of {{windowDays}} days ({{recorded.from, monthDay}} – {{recorded.to, monthDay}}). Check that the daily wage holds for all of them.',
+    partial:
+      'The records cover {{recordedDays}} of {{windowDays}} days ({{recorded.from, monthDay}} – {{recorded.to, monthDay}}). Check the figures, and add any work from the rest of {{window.from, monthDay}} – {{window.to, monthDay}}.',
     none: 'The records cover 0 of {{windowDays}} days. Enter the pay and hours of {{window.from, monthDay}} – {{window.to, monthDay}}.',
     estimate: 'Estimate at the same rate: {{amount, won}}',
-    otherLastDay: 'The figures below were filled in for a last day of {{date, date}}.',
+    otherLastDay: 'These figures were filled in for a last day of {{date, date}}.',
     refill: 'Refill from records',
   },
   staff: {
@@ -84,6 +82,9 @@ export default {
   result: {
     title: 'Result',
     estimate: 'Estimate',
+    manualSubject: 'Entered by hand',
+    storeSubject: 'Whole store on {{date, date}}',
+    storeWeekSubject: 'Whole store, week of {{date, monthDay}}',
     steps: 'Formula steps',
     inputs: 'Figures used',
     edit: 'Edit and recalculate',
@@ -102,7 +103,7 @@ export default {
   },
   saved: {
     title: 'Saved calculations',
-    privacy: 'Only you can see your calculations.',
+    privacy: 'Visible only to you',
     emptyTitle: 'No calculations yet',
     emptyBody: 'Every calculation that you run is saved here, for you only.',
     open: 'Open the calculator',

@@ -53,13 +53,11 @@ export default {
   no: '아니요',
   coverage: {
     full: '{{window.from, monthDay}}부터 {{window.to, monthDay}}까지 {{windowDays}}일의 기록이 모두 있어요.',
-    severance:
-      '{{windowDays}}일 중 {{recordedDays}}일({{recorded.from, monthDay}} ~ {{recorded.to, monthDay}})만 기록이 있어요. {{window.from, monthDay}} ~ {{window.to, monthDay}} 중 나머지 기간의 급여를 입력해 주세요.',
-    unemployment:
-      '{{windowDays}}일 중 {{recordedDays}}일({{recorded.from, monthDay}} ~ {{recorded.to, monthDay}})만 기록이 있어요. 1일 평균임금이 전체 기간에도 맞는지 확인해 주세요.',
+    partial:
+      '{{windowDays}}일 중 {{recordedDays}}일({{recorded.from, monthDay}} ~ {{recorded.to, monthDay}})의 기록이 있어요. 값을 확인하고, {{window.from, monthDay}} ~ {{window.to, monthDay}} 중 나머지 기간에도 일했다면 반영해 주세요.',
     none: '{{windowDays}}일 중 기록이 있는 날이 없어요. {{window.from, monthDay}} ~ {{window.to, monthDay}}의 급여와 근무 시간을 입력해 주세요.',
     estimate: '같은 수준으로 추정: {{amount, won}}',
-    otherLastDay: '아래 값은 마지막 근무일이 {{date, date}}일 때의 기록이에요.',
+    otherLastDay: '이 값은 마지막 근무일이 {{date, date}}일 때의 기록이에요.',
     refill: '기록 다시 불러오기',
   },
   staff: {
@@ -77,6 +75,9 @@ export default {
   result: {
     title: '계산 결과',
     estimate: '예상 금액',
+    manualSubject: '직접 입력',
+    storeSubject: '매장 전체, {{date, date}} 기준',
+    storeWeekSubject: '매장 전체, {{date, monthDay}} 주',
     steps: '계산 과정',
     inputs: '입력한 값',
     edit: '고쳐서 다시 계산',
@@ -93,7 +94,7 @@ export default {
   },
   saved: {
     title: '저장된 계산',
-    privacy: '내 계산은 나만 볼 수 있어요.',
+    privacy: '나만 볼 수 있어요',
     emptyTitle: '아직 계산한 내역이 없어요',
     emptyBody: '계산할 때마다 여기에 저장되고 나만 볼 수 있어요.',
     open: '계산기 열기',

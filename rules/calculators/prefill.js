@@ -10,8 +10,8 @@ import {
   getAverageWageWindow,
 } from './severance.js';
 
-/** A daily average over part of the window is prefilled only from this many days or more. */
-const MIN_AVERAGED_DAY_COUNT = 7;
+/** An average over less than a week omits the days off, so it is not prefilled. */
+const MIN_AVERAGED_DAY_COUNT = DAYS_PER_WEEK;
 
 function getEarlierDate(first, second) {
   return first < second ? first : second;
@@ -23,7 +23,7 @@ function getLaterDate(first, second) {
 
 /**
  * @typedef {object} Coverage
- * @property {{ from: string, to: string }} window The last three months, from `startDate` at most.
+ * @property {{ from: string, to: string }} window The last three months.
  * @property {number} windowDays
  * @property {{ from: string, to: string } | null} recorded The part of `window` that has records.
  * @property {number} recordedDays
@@ -33,11 +33,10 @@ function getLaterDate(first, second) {
  * @param {{ recordsFrom: string | null }} dates `recordsFrom` is null without any record.
  * @returns {Coverage}
  */
-export function getRecordCoverage({ startDate, lastDay, recordsFrom, today }) {
-  const from = getLaterDate(getAverageWageWindow(lastDay).from, startDate);
-  const wageWindow = { from, to: lastDay };
+export function getRecordCoverage({ lastDay, recordsFrom, today }) {
+  const wageWindow = getAverageWageWindow(lastDay);
   const range = recordsFrom && {
-    from: getLaterDate(from, recordsFrom),
+    from: getLaterDate(wageWindow.from, recordsFrom),
     to: getEarlierDate(lastDay, today),
   };
   const recorded = range && range.from <= range.to ? range : null;
@@ -126,8 +125,7 @@ export function toSeveranceInputs(history) {
 /** @param {WorkHistory} history */
 export function toUnemploymentInputs(history, { age, insuredYears }) {
   const { lastDay, coverage, recordedPay, weeklyMinutes } = history;
-  const hasEnoughDays =
-    coverage.recordedDays >= Math.min(MIN_AVERAGED_DAY_COUNT, coverage.windowDays);
+  const hasEnoughDays = coverage.recordedDays >= MIN_AVERAGED_DAY_COUNT;
   return {
     lastDay,
     averageDailyWage: hasEnoughDays

@@ -34,7 +34,7 @@ function loadWorkHistory(context, membership, date) {
   const requestedDay = date ?? membership.endDate ?? today;
   const lastDay = requestedDay < startDate ? startDate : requestedDay;
   const recordsFrom = findRecordsStart(db, membership);
-  const coverage = getRecordCoverage({ startDate, lastDay, recordsFrom, today });
+  const coverage = getRecordCoverage({ lastDay, recordsFrom, today });
   const hourlyWage = resolveTerm(listMembershipTerms(db, membership.id), 'hourlyWage', lastDay);
   const history = { startDate, lastDay, hourlyWage, coverage };
   if (!coverage.recorded) return { ...history, recordedPay: null, weeklyMinutes: null };

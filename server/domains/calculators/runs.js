@@ -2,6 +2,7 @@ import { listMissingFields, runCalculator } from '@dangbeon/rules/calculators/in
 import { sumBy } from '@dangbeon/rules/pay/money.js';
 import { v7 as createId } from 'uuid';
 import { ApiError, assertAllowed, assertFound } from '../../http/ApiError.js';
+import { publishEvent } from '../../live/events.js';
 import { findMembership } from '../memberships/queries.js';
 import { findStore } from '../stores/queries.js';
 import { listStorePrefills } from './prefill.js';
@@ -29,12 +30,19 @@ function evaluateInputs(kind, inputs, rates) {
   return { result, outcome };
 }
 
-export function saveIndividualRun({ db, clock, settings }, userId, { kind, inputs, membershipId }) {
+/** Call inside `db.write`. Returns the new run's id. */
+function createRun(context, run) {
+  const calculationId = createId();
+  queries.insertRun(context.db, { ...run, id: calculationId, at: context.clock.now() });
+  publishEvent(context, [run.userId], 'calculation.changed', { calculationId });
+  return calculationId;
+}
+
+export function saveIndividualRun(context, userId, { kind, inputs, membershipId }) {
+  const { db, settings } = context;
   return db.write(() => {
     const membership = membershipId ? getVisibleMembership(db, membershipId, userId) : null;
-    const runId = createId();
-    queries.insertRun(db, {
-      id: runId,
+    const runId = createRun(context, {
       userId,
       storeId: membership?.storeId ?? null,
       membershipId: membership?.id ?? null,
@@ -42,7 +50,6 @@ export function saveIndividualRun({ db, clock, settings }, userId, { kind, input
       scope: 'individual',
       inputs,
       ...evaluateInputs(kind, inputs, settings.rates),
-      at: clock.now(),
     });
     return queries.findRun(db, runId);
   });
@@ -71,13 +78,11 @@ function evaluateStaff(context, store, { kind, date, overrides }) {
 
 /** Each person's inputs come from the records unless `overrides` replaces them. */
 export function saveStoreRun(context, store, { kind, date, overrides }) {
-  const { db, clock } = context;
+  const { db } = context;
   return db.write(() => {
     const people = evaluateStaff(context, store, { kind, date, overrides });
     const completePeople = people.filter((person) => person.result !== null);
-    const runId = createId();
-    queries.insertRun(db, {
-      id: runId,
+    const runId = createRun(context, {
       userId: store.ownerId,
       storeId: store.id,
       membershipId: null,
@@ -86,13 +91,17 @@ export function saveStoreRun(context, store, { kind, date, overrides }) {
       inputs: { date },
       result: sumBy(completePeople, 'result'),
       outcome: { steps: [], reasons: [] },
-      at: clock.now(),
     });
     people.forEach((person) => queries.insertRunPerson(db, { runId, ...person }));
     return queries.findRun(db, runId);
   });
 }
 
-export function removeRun({ db }, runId, userId) {
-  return db.write(() => queries.deleteRun(db, getOwnRun(db, runId, userId).id));
+export function removeRun(context, runId, userId) {
+  const { db } = context;
+  return db.write(() => {
+    const run = getOwnRun(db, runId, userId);
+    queries.deleteRun(db, run.id);
+    publishEvent(context, [userId], 'calculation.changed', { calculationId: run.id });
+  });
 }
