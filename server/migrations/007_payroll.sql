@@ -7,6 +7,18 @@ CREATE TABLE closedPeriods (
   PRIMARY KEY (storeId, fromDate)
 ) STRICT, WITHOUT ROWID;
 
+-- The records of a closed period as of closing. A record that differs has a late, unpaid check.
+CREATE TABLE paidRecords (
+  storeId TEXT NOT NULL,
+  fromDate TEXT NOT NULL,
+  attendanceId TEXT NOT NULL,
+  checkIn INTEGER NOT NULL,
+  checkOut INTEGER NOT NULL,
+  breakMin INTEGER NOT NULL,
+  PRIMARY KEY (storeId, fromDate, attendanceId),
+  FOREIGN KEY (storeId, fromDate) REFERENCES closedPeriods ON DELETE CASCADE
+) STRICT, WITHOUT ROWID;
+
 -- The audit log of closing and reopening.
 CREATE TABLE periodEvents (
   id INTEGER PRIMARY KEY,
@@ -35,7 +47,7 @@ CREATE TABLE payAdjustments (
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX payAdjustmentsByStore ON payAdjustments (storeId, date);
-CREATE INDEX payAdjustmentsByMembership ON payAdjustments (membershipId);
+CREATE INDEX payAdjustmentsByMembership ON payAdjustments (membershipId, date);
 
 CREATE TABLE payslips (
   id TEXT PRIMARY KEY,
@@ -50,9 +62,7 @@ CREATE TABLE payslips (
   -- Set by reopening. The worker keeps a withdrawn payslip as evidence.
   withdrawnAt INTEGER,
   -- Amounts and their formulas' operands as of closing. It holds no names and no free text.
-  statement TEXT NOT NULL CHECK (json_valid(statement)),
-  -- Maps each paid attendance id to its minutes, which identifies checks that arrive later.
-  paidMinutes TEXT NOT NULL CHECK (json_valid(paidMinutes))
+  statement TEXT NOT NULL CHECK (json_valid(statement))
 ) STRICT;
 CREATE UNIQUE INDEX oneValidPayslip ON payslips (membershipId, fromDate) WHERE withdrawnAt IS NULL;
 CREATE INDEX payslipsByStore ON payslips (storeId, fromDate);
