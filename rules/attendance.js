@@ -108,3 +108,19 @@ export function countRecordMinutes({ checkIn, checkOut, breakMin }) {
   if (checkOut === null) return 0;
   return countWorkedMinutes({ startAt: checkIn, endAt: checkOut }, breakMin);
 }
+
+/** Voided unscheduled work also has the state `absent`, but no shift was missed. */
+export function isAbsence(record) {
+  return record.state === 'absent' && record.shiftId !== null;
+}
+
+/** Totals records as the API gives them. */
+export function summarizeRecords(records) {
+  return {
+    minutes: records.reduce((total, record) => total + record.minutes, 0),
+    days: new Set(records.filter(hasCheckIn).map((record) => record.date)).size,
+    people: new Set(records.filter(hasCheckIn).map((record) => record.workerId)).size,
+    late: records.filter((record) => record.late).length,
+    absent: records.filter(isAbsence).length,
+  };
+}

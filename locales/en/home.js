@@ -1,1 +1,34 @@
-export default {};
+export default {
+  greeting: 'Welcome back',
+  storesTitle: 'Your stores',
+  createStore: 'Create store',
+  emptyTitle: 'Set up your first store',
+  emptyBody: 'Add where it is and how staff check in. Then you can hire and plan shifts.',
+  storeCount_one: '{{count}} store',
+  storeCount_other: '{{count}} stores',
+  staffCount_one: '{{count}} person',
+  staffCount_other: '{{count}} people',
+  waiting: {
+    applications_one: '{{count}} application',
+    applications_other: '{{count}} applications',
+    requests_one: '{{count}} request',
+    requests_other: '{{count}} requests',
+    flagged_one: '{{count}} record to review',
+    flagged_other: '{{count}} records to review',
+  },
+  dashboard: {
+    title: 'Store Dashboard',
+    manage: 'Manage this store',
+  },
+  tiles: {
+    staff: { title: 'Staff', caption: 'Wages and invites' },
+    schedule: { title: 'Schedule', caption: 'Plan next week' },
+    applications: { title: 'Applications', caption: 'Accept or reject' },
+    requests: { title: 'Requests', caption: 'Swaps, leave, fixes' },
+    records: { title: 'Attendance Records', caption: 'Review and edit' },
+    qr: { title: 'QR display', caption: 'For the counter' },
+    calculator: { title: 'Calculator', caption: 'Severance and more' },
+    payroll: { title: 'Payroll', caption: 'Close and export' },
+    edit: { title: 'Edit store', caption: 'Location, check methods and payday' },
+  },
+};

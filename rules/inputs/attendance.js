@@ -1,15 +1,19 @@
 import { z } from 'zod';
+import { getShiftSpan } from '../spans.js';
+import { toIsoInstant, toKoreanDate, toKoreanTime } from '../time.js';
 import {
   breakMinField,
   dateField,
   defineNumber,
   defineText,
+  endTimeField,
   idField,
   instantField,
   latitudeField,
   longitudeField,
   makeOptional,
   reasonField,
+  startTimeField,
 } from './fields.js';
 
 const MAX_ACCURACY_M = 40_000_000;
@@ -55,6 +59,32 @@ export const newRecordInput = recordChangesInput.extend({
   shiftId: makeOptional(idField),
   checkIn: instantField,
 });
+
+/** The record form takes Korean times of day. `date` is that of the check-in. */
+export const recordFormInput = recordChangesInput.extend({
+  workerId: z.string({ error: 'attendance.validation.worker' }),
+  date: dateField,
+  checkIn: startTimeField,
+  checkOut: makeOptional(endTimeField),
+});
+
+/**
+ * Converts parsed form values to a request body. A time that still shows what `record` has is
+ * omitted, so it keeps its seconds and its method.
+ * @param {{ checkIn: string | null, checkOut: string | null }} [record] With ISO instants.
+ */
+export function toRecordRequest({ date, checkIn, checkOut, ...fields }, record) {
+  const span = getShiftSpan({ date, start: checkIn, end: checkOut ?? checkIn });
+  const isSameDate = record?.checkIn && toKoreanDate(Date.parse(record.checkIn)) === date;
+  const isUnchanged = (time, storedInstant) =>
+    isSameDate && storedInstant && toKoreanTime(Date.parse(storedInstant)) === time;
+  const keepsCheckOut = checkOut === undefined || isUnchanged(checkOut, record?.checkOut);
+  return {
+    ...fields,
+    checkIn: isUnchanged(checkIn, record?.checkIn) ? undefined : toIsoInstant(span.startAt),
+    checkOut: keepsCheckOut ? undefined : toIsoInstant(span.endAt),
+  };
+}
 
 export const voidInput = z.object({ reason: reasonField });
 

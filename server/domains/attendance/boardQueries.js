@@ -34,15 +34,17 @@ export function listBoardRecords(db, storeId, from) {
   );
 }
 
-/** Counts what waits for the owner's decision. */
-export function countWaitingWork(db, storeId) {
+/** Counts what waits for the owner's decision. A swap waits for the colleague first. */
+export function countWaitingWork(db, store) {
   return db.get(
     `SELECT
-       (SELECT count(*) FROM applications WHERE storeId = :storeId AND status = 'pending')
+       (SELECT count(*) FROM applications WHERE storeId = :id AND status = 'pending')
          AS applications,
-       0 AS requests,
+       (SELECT count(*) FROM requests
+        WHERE ownerId = :ownerId AND status = 'pending' AND storeId = :id
+          AND (type <> 'swap' OR colleagueConfirmedAt IS NOT NULL)) AS requests,
        (SELECT count(*) FROM attendance INDEXED BY flaggedAttendance
-        WHERE storeId = :storeId AND flags <> '[]') AS flagged`,
-    { storeId },
+        WHERE storeId = :id AND flags <> '[]') AS flagged`,
+    store,
   );
 }

@@ -2,19 +2,30 @@ import { addDays, addMonths, toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { toPage } from '../../http/pagination.js';
 import { UNBOUNDED_DATE } from '../periods/closedPeriods.js';
+import { findStore, listUserStores } from '../stores/queries.js';
 import * as queries from './queries.js';
 import { listDutyShifts } from './shiftQueries.js';
 
 const DUTY_HORIZON_DAYS = 14;
+
+/** A store that the worker has left stays listed while a record there is open. */
+function listDutyStores(db, workerId, records) {
+  const stores = listUserStores(db, workerId);
+  const activeRecord = records.find((record) => record.state === 'working');
+  if (!activeRecord || stores.some((store) => store.id === activeRecord.storeId)) return stores;
+  return [...stores, findStore(db, activeRecord.storeId)];
+}
 
 /** Returns what a phone needs to decide on a check while it is offline. */
 export function getDuty({ db, clock }, workerId) {
   const today = toKoreanDate(clock.now());
   const [from] = [addDays(today, -1), queries.findOpenRecordDate(db, workerId) ?? today].sort();
   const to = addDays(today, DUTY_HORIZON_DAYS);
+  const records = queries.listWorkerRecordsBetween(db, workerId, from, to);
   return {
+    stores: listDutyStores(db, workerId, records),
     shifts: listDutyShifts(db, workerId, from, to),
-    records: queries.listWorkerRecordsBetween(db, workerId, from, to),
+    records,
   };
 }
 

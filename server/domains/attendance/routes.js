@@ -34,7 +34,7 @@ router.get('/me/attendance', requireWorker, (req, res) => {
 });
 
 router.get('/stores/:storeId/board', requireStoreOwner, (req, res) => {
-  res.json(toBoardView(getBoard(req.context, req.store.id)));
+  res.json(toBoardView(getBoard(req.context, req.store)));
 });
 
 router.get('/stores/:storeId/attendance', requireCurrentOrFormerMember, (req, res) => {

@@ -61,8 +61,13 @@ export function toRecordDetailView(db, record) {
   };
 }
 
-export function toDutyView({ shifts, records }) {
+function toDutyStoreView({ id, name, lat, lng, radiusM, methods, wifiBssids }) {
+  return { id, name, lat, lng, radiusM, methods, wifiBssids };
+}
+
+export function toDutyView({ stores, shifts, records }) {
   return {
+    stores: stores.map(toDutyStoreView),
     shifts: shifts.map((shift) => ({ ...toShiftView(shift), storeName: shift.storeName })),
     records: records.map(toNamedRecordView),
   };
@@ -92,6 +97,12 @@ function toBoardItemView({ member, status, shift, nextShift, record, isOverdue, 
   };
 }
 
-export function toBoardView({ counts, rows, changesAt }) {
-  return { counts, items: rows.map(toBoardItemView), changesAt: toIsoInstant(changesAt) };
+export function toBoardView({ counts, waiting, rows, now, changesAt }) {
+  return {
+    counts,
+    waiting,
+    items: rows.map(toBoardItemView),
+    now: toIsoInstant(now),
+    changesAt: toIsoInstant(changesAt),
+  };
 }

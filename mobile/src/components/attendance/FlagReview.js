@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { useReviewRecord } from '../../api/attendance';
+import { Button, Column, Inset, Text, useToast } from '../ui';
+
+function ReviewButtons({ record }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const reviewRecord = useReviewRecord(record);
+  const { checkIn, checkOut, shiftEndAt } = record;
+  // ISO instants in UTC sort as text.
+  const endsAfterShift =
+    Boolean(shiftEndAt && checkOut) && checkIn < shiftEndAt && shiftEndAt < checkOut;
+
+  async function submitReview(resolution) {
+    const reason = t(`attendance.review.reason.${resolution}`);
+    await reviewRecord({ resolution, reason });
+    showToast(reason);
+  }
+
+  return (
+    <Column gap="sm">
+      {endsAfterShift && (
+        <Button
+          label={t('attendance.review.scheduledEnd', { shiftEndAt })}
+          onPress={() => submitReview('scheduledEnd')}
+        />
+      )}
+      <Button
+        variant="tinted"
+        label={t('attendance.review.keep')}
+        onPress={() => submitReview('keep')}
+      />
+    </Column>
+  );
+}
+
+/** Explains each flag of `record`, and with `canReview` offers the one-tap resolutions. */
+export function FlagReview({ record, canReview }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Inset>
+        {record.flags.map((flag) => (
+          <Text key={flag} color="neutral">
+            {t(`attendance.flags.${flag}.detail`)}
+          </Text>
+        ))}
+      </Inset>
+      {/* The key keeps a recycled list row from inheriting another record's pending state. */}
+      {canReview && <ReviewButtons key={record.id} record={record} />}
+    </>
+  );
+}

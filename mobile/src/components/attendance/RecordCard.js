@@ -1,0 +1,38 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../utils/useFormats';
+import { Avatar, Card, Column, IconSquare, ListRow, Row, Text } from '../ui';
+import { RecordPills } from './AttendancePills';
+import { formatRecordTimes, formatWorkerName, joinDetails } from './recordText';
+
+function formatDetail(t, record) {
+  if (record.checkIn !== null || record.shiftId === null) return formatRecordTimes(t, record);
+  return t('attendance.board.shift', { startAt: record.shiftStartAt, endAt: record.shiftEndAt });
+}
+
+/** Titled with the worker, or with the store if `showsStore`. `children` go below the summary. */
+export function RecordCard({ record, showsStore, showsDate, children }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const linkTo = useLinkTo();
+  const name = formatWorkerName(t, record);
+  return (
+    <Card>
+      <ListRow
+        leading={showsStore ? <IconSquare name="storefront" /> : <Avatar name={name} size={40} />}
+        title={showsStore ? record.storeName : name}
+        detail={joinDetails([showsDate && formats.day(record.date), formatDetail(t, record)])}
+        onPress={() => linkTo(`/records/${record.id}`)}
+      />
+      <Row spread>
+        <Column grow>
+          <RecordPills record={record} />
+        </Column>
+        {record.state === 'left' && (
+          <Text variant="amount">{formats.duration(record.minutes)}</Text>
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../utils/useFormats';
+import { Column, Hero, HeroFigures, ListRow, RowGroup, Text } from '../ui';
+import { RecordPills } from './AttendancePills';
+import { EMPTY_FIGURE, formatEndTime, formatTimeRange, formatWorkerName } from './recordText';
+
+export function RecordSummary({ record }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { checkIn, checkOut, breakMin, shiftStartAt, shiftEndAt } = record;
+  const figures = [
+    {
+      label: t('attendance.fields.checkIn'),
+      value: checkIn ? formats.time(checkIn) : EMPTY_FIGURE,
+    },
+    {
+      label: t('attendance.fields.checkOut'),
+      value: checkOut ? formatEndTime(t, checkIn, checkOut) : EMPTY_FIGURE,
+    },
+    {
+      label: t('attendance.counts.worked'),
+      value: checkOut ? formats.duration(record.minutes) : EMPTY_FIGURE,
+    },
+  ];
+  const shiftText = shiftStartAt
+    ? formatTimeRange(t, shiftStartAt, shiftEndAt)
+    : t('attendance.record.notScheduled');
+  const breakText = breakMin > 0 ? formats.duration(breakMin) : t('attendance.record.noBreak');
+  return (
+    <>
+      <Hero>
+        <Column gap="xs">
+          <Text color="onFillMuted">{formats.day(record.date)}</Text>
+          <Text variant="figure" color="onFill">
+            {formatWorkerName(t, record)}
+          </Text>
+        </Column>
+        <RecordPills record={record} />
+        <HeroFigures variant="amount" figures={figures} />
+      </Hero>
+      <RowGroup>
+        <ListRow icon="calendar" title={t('attendance.record.scheduled')} detail={shiftText} />
+        <ListRow icon="cafe" title={t('attendance.fields.breakMin')} detail={breakText} />
+      </RowGroup>
+    </>
+  );
+}

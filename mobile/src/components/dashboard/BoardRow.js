@@ -1,0 +1,62 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { DutyPill } from '../attendance/AttendancePills';
+import { formatWorkerName, joinDetails } from '../attendance/recordText';
+import { Button, Card, PersonRow, Pill, Row, Text } from '../ui';
+
+function formatShifts(t, { shift, nextShift, checkIn }) {
+  return joinDetails([
+    shift && t('attendance.board.shift', shift),
+    !shift && checkIn && t('attendance.flags.unscheduled.label'),
+    nextShift && t('attendance.board.nextShift', nextShift),
+  ]);
+}
+
+export function BoardRow({ item }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const { checkIn, checkOut } = item;
+  const path = item.attendanceId
+    ? `/records/${item.attendanceId}`
+    : `/memberships/${item.membershipId}`;
+  return (
+    <Card style={styles.card}>
+      <PersonRow
+        name={formatWorkerName(t, item)}
+        photoUrl={item.photoUrl}
+        detail={formatShifts(t, item)}
+        onPress={() => linkTo(path)}
+      >
+        {item.status !== 'off' && (
+          <Row gap="xs" wrap>
+            <DutyPill status={item.status} />
+            {item.overdue && <Pill tone="bad" icon="alarm" label={t('attendance.tags.overdue')} />}
+            {checkIn !== null && (
+              <Text variant="pill">
+                {t(checkOut ? 'attendance.board.checkInAndOut' : 'attendance.board.checkIn', {
+                  checkIn,
+                  checkOut,
+                })}
+              </Text>
+            )}
+            {item.flagged && (
+              <Pill tone="warning" icon="flag" label={t('attendance.tags.flagged')} />
+            )}
+          </Row>
+        )}
+      </PersonRow>
+      {item.overdue && (
+        <Button
+          variant="secondary"
+          icon="chatbubble-outline"
+          label={t('attendance.board.message')}
+          onPress={() => linkTo(`/chat/${item.workerId}`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingVertical: SPACE.md } });

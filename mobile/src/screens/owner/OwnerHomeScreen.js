@@ -1,0 +1,49 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../api/stores';
+import { OwnerHero } from '../../components/dashboard/OwnerHero';
+import { StoreCard } from '../../components/dashboard/StoreCard';
+import { Button, Page, QueryList, Section, StateMessage } from '../../components/ui';
+
+function CreateStoreButton({ variant }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  return (
+    <Button
+      variant={variant}
+      icon="add"
+      label={t('home.createStore')}
+      onPress={() => linkTo('/stores/new')}
+    />
+  );
+}
+
+export function OwnerHomeScreen() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const storeCount = stores.data?.items.length ?? 0;
+  return (
+    <Page title={t('common.tabs.home')} overline={t('common.appName')}>
+      <QueryList
+        query={stores}
+        header={
+          <>
+            <OwnerHero storeCount={storeCount} />
+            {storeCount > 0 && <Section title={t('home.storesTitle')} />}
+          </>
+        }
+        renderItem={(store) => <StoreCard store={store} />}
+        footer={storeCount > 0 ? <CreateStoreButton variant="tinted" /> : null}
+        empty={
+          <StateMessage
+            icon="storefront-outline"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyBody')}
+          >
+            <CreateStoreButton />
+          </StateMessage>
+        }
+      />
+    </Page>
+  );
+}

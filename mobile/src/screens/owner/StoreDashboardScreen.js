@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useBoard } from '../../api/attendance';
+import { useStore } from '../../api/stores';
+import { FlaggedNotice } from '../../components/attendance/FlaggedNotice';
+import { BoardHero } from '../../components/dashboard/BoardHero';
+import { BoardList } from '../../components/dashboard/BoardList';
+import { StoreTiles } from '../../components/dashboard/StoreTiles';
+import { Page } from '../../components/ui';
+
+export function StoreDashboardScreen({ route }) {
+  const { t } = useTranslation();
+  const { storeId } = route.params;
+  const { data: store } = useStore(storeId);
+  const board = useBoard(storeId);
+  return (
+    <Page title={t('home.dashboard.title')} overline={store?.name}>
+      <BoardList
+        storeId={storeId}
+        query={board}
+        header={
+          board.data && (
+            <>
+              <BoardHero board={board.data} />
+              <FlaggedNotice storeId={storeId} />
+            </>
+          )
+        }
+        footer={
+          store?.view === 'owner' && <StoreTiles storeId={storeId} waiting={board.data?.waiting} />
+        }
+      />
+    </Page>
+  );
+}
