@@ -83,6 +83,11 @@ export class Database {
     this.#activeWrite.effects.push(effect);
   }
 
+  /** Rebuilds the file from its live rows. Blocks for a time proportional to its size. */
+  vacuum() {
+    this.#connection.exec('VACUUM');
+  }
+
   /** Moves the WAL's pages into the database file and truncates the WAL. */
   checkpoint() {
     return this.#connection.pragma('wal_checkpoint(TRUNCATE)')[0];

@@ -1,14 +1,22 @@
 import * as attendance from '../domains/attendance/jobs.js';
 import * as auth from '../domains/auth/jobs.js';
+import * as coverage from '../domains/coverage/jobs.js';
 import * as deletion from '../domains/deletion/jobs.js';
 import * as employment from '../domains/employment/jobs.js';
 import * as notifications from '../domains/notifications/jobs.js';
 import * as photos from '../domains/photos/jobs.js';
 import * as requests from '../domains/requests/jobs.js';
 
-const JOBS = [employment, attendance, requests, notifications, photos, deletion, auth].flatMap(
-  (domain) => domain.jobs,
-);
+const JOBS = [
+  employment,
+  attendance,
+  requests,
+  coverage,
+  notifications,
+  photos,
+  deletion,
+  auth,
+].flatMap((domain) => domain.jobs);
 
 /**
  * Runs every job once. A job is `async (context) => void`; it is idempotent and processes all that
