@@ -21,6 +21,8 @@ CREATE TABLE calcRunPeople (
   runId TEXT NOT NULL REFERENCES calcRuns (id) ON DELETE CASCADE,
   membershipId TEXT NOT NULL REFERENCES memberships (id),
   inputs TEXT NOT NULL CHECK (json_valid(inputs)),
+  -- Which days the prefilled inputs cover; JSON null for the weekly allowance.
+  coverage TEXT NOT NULL CHECK (json_valid(coverage)),
   isEdited INTEGER NOT NULL CHECK (isEdited IN (0, 1)),
   -- Both are NULL when the inputs are incomplete.
   result INTEGER CHECK (result >= 0),

@@ -45,7 +45,11 @@ export function listRunPeople(db, runId) {
        WHERE runId = ? ORDER BY users.name, memberships.id`,
       runId,
     )
-    .map((row) => ({ ...deserializeRow(row), isEdited: row.isEdited === 1 }));
+    .map((row) => ({
+      ...deserializeRow(row),
+      coverage: JSON.parse(row.coverage),
+      isEdited: row.isEdited === 1,
+    }));
 }
 
 export function insertRun(db, run) {
@@ -58,9 +62,13 @@ export function insertRun(db, run) {
 
 export function insertRunPerson(db, person) {
   db.run(
-    `INSERT INTO calcRunPeople (runId, membershipId, inputs, isEdited, result, outcome)
-     VALUES (:runId, :membershipId, :inputs, :isEdited, :result, :outcome)`,
-    { ...serializeRow(person), isEdited: Number(person.isEdited) },
+    `INSERT INTO calcRunPeople (runId, membershipId, inputs, coverage, isEdited, result, outcome)
+     VALUES (:runId, :membershipId, :inputs, :coverage, :isEdited, :result, :outcome)`,
+    {
+      ...serializeRow(person),
+      coverage: JSON.stringify(person.coverage),
+      isEdited: Number(person.isEdited),
+    },
   );
 }
 

@@ -64,12 +64,13 @@ function evaluateStaff(context, store, { kind, date, overrides }) {
     throw new ApiError(422, 'calculators.notOnStaff', { date, field: 'overrides' });
   }
   const editedInputs = new Map(overrides.map(({ membershipId, inputs }) => [membershipId, inputs]));
-  return prefills.map(({ membershipId, inputs: prefilledInputs }) => {
+  return prefills.map(({ membershipId, inputs: prefilledInputs, coverage }) => {
     const inputs = editedInputs.get(membershipId) ?? prefilledInputs;
     const isEdited = editedInputs.has(membershipId);
     return {
       membershipId,
       inputs,
+      coverage,
       isEdited,
       ...evaluateInputs(kind, inputs, context.settings.rates),
     };

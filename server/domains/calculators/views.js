@@ -29,12 +29,13 @@ function toOutcomeView(t, { steps, reasons, legalMinimum }) {
 }
 
 function toPersonView(t, kind, person) {
-  const { membershipId, workerId, name, inputs, isEdited, result, outcome } = person;
+  const { membershipId, workerId, name, inputs, coverage, isEdited, result, outcome } = person;
   return {
     membershipId,
     workerId,
     name,
     inputs,
+    coverage,
     isEdited,
     missingFields: listMissingFields(kind, inputs),
     result,
