@@ -6,6 +6,7 @@ import { DAYS_PER_WEEK, getWeekdayIndex, MINUTES_PER_HOUR } from './time.js';
 
 export const HOURS_PER_DAY = 24;
 export const HOURS_PER_WEEK = DAYS_PER_WEEK * HOURS_PER_DAY;
+export const WEEKDAY_INDEXES = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index);
 export const FULL_HOUR_MASK = '1'.repeat(HOURS_PER_WEEK);
 
 function toFractionalHour(time) {
@@ -62,7 +63,7 @@ export function setHours(hourMask, { weekdayIndex, fromHour, toHour }, isAvailab
 
 /** Returns the mask with the hours of `sourceIndex` on each weekday of `targetIndexes`. */
 export function copyDayHours(hourMask, sourceIndex, targetIndexes) {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
+  return WEEKDAY_INDEXES.map((weekdayIndex) =>
     getDayMask(hourMask, targetIndexes.includes(weekdayIndex) ? sourceIndex : weekdayIndex),
   ).join('');
 }

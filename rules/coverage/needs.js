@@ -1,4 +1,4 @@
-import { doSpansOverlap, getShiftSpan } from '../spans.js';
+import { countWorkedMinutes, doSpansOverlap, getShiftSpan } from '../spans.js';
 import { DAYS_PER_WEEK, getWeekdayIndex, listWeekDates } from '../time.js';
 
 /**
@@ -15,6 +15,9 @@ import { DAYS_PER_WEEK, getWeekdayIndex, listWeekDates } from '../time.js';
  *   breakMin: number, headcount: number }} Slot
  */
 
+/** A Monday that stands for any week. Korea has no daylight saving, so all weeks are alike. */
+export const REFERENCE_WEEK_START = '2000-01-03';
+
 /** Identifies a need within its store; keys sort by start, then end. */
 export function getNeedKey({ start, end }) {
   return `${start}–${end}`;
@@ -27,6 +30,14 @@ export function sortNeeds(needs) {
 /** The number of shifts in a week that meets `needs`. */
 export function countPlaces(needs) {
   return needs.flatMap((need) => need.headcounts).reduce((total, count) => total + count, 0);
+}
+
+/** The paid minutes in a week that meets `needs`. */
+export function sumNeedMinutes(needs) {
+  return listWeekSlots(needs, REFERENCE_WEEK_START).reduce(
+    (total, slot) => total + slot.headcount * countWorkedMinutes(slot, slot.breakMin),
+    0,
+  );
 }
 
 /** The fraction of `span` that lies within `shift`; zero or less if they do not overlap. */

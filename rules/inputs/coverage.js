@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HOURS_PER_WEEK } from '../availability.js';
-import { countPlaces, getNeedKey } from '../coverage/needs.js';
+import { countPlaces, getNeedKey, REFERENCE_WEEK_START } from '../coverage/needs.js';
+import { suggestBreakMinutes } from '../shiftWarnings.js';
 import { countSpanMinutes, getShiftSpan } from '../spans.js';
 import { DAYS_PER_WEEK } from '../time.js';
 import {
@@ -20,8 +21,11 @@ const MAX_TARGET_HOURS = 80;
 const MAX_NEED_COUNT = 100;
 const MAX_WEEKLY_PLACES = 3000;
 
-/** Korea has no daylight saving, so a shift is equally long on every date. */
-const REFERENCE_DATE = '2000-01-03';
+const DUPLICATE_NEED_ISSUE = describeIssue('coverage.validation.duplicateNeed');
+
+function hasUniqueHours(needs) {
+  return new Set(needs.map(getNeedKey)).size === needs.length;
+}
 
 const hourMaskField = z
   .string()
@@ -44,11 +48,12 @@ export const openShiftsQueryInput = z.object({ cursor: z.uuid().optional() });
 
 export const needsQueryInput = weekInput.partial();
 
-export const needInput = z
+/** An omitted break becomes the shortest that the law allows. */
+const needInput = z
   .object({
     start: startTimeField,
     end: endTimeField,
-    breakMin: makeOptional(breakMinField).transform((breakMin) => breakMin ?? 0),
+    breakMin: makeOptional(breakMinField),
     headcounts: z
       .array(defineInteger({ min: 0, max: MAX_HEADCOUNT }))
       .length(DAYS_PER_WEEK, 'coverage.validation.sevenDays')
@@ -58,10 +63,23 @@ export const needInput = z
     ...describeIssue('schedule.validation.equalTimes'),
     path: ['end'],
   })
+  .transform((need) => ({
+    ...need,
+    breakMin: need.breakMin ?? suggestBreakMinutes({ ...need, date: REFERENCE_WEEK_START }),
+  }))
   .refine(
-    (need) => need.breakMin < countSpanMinutes(getShiftSpan({ ...need, date: REFERENCE_DATE })),
+    (need) =>
+      need.breakMin < countSpanMinutes(getShiftSpan({ ...need, date: REFERENCE_WEEK_START })),
     { ...describeIssue('schedule.validation.breakTooLong'), path: ['breakMin'] },
   );
+
+/** The sheet edits one need, whose hours must differ from those of `otherNeeds`. */
+export function defineNeedFormInput(otherNeeds) {
+  return needInput.refine((need) => hasUniqueHours([...otherNeeds, need]), {
+    ...DUPLICATE_NEED_ISSUE,
+    path: ['start'],
+  });
+}
 
 export const needsInput = z.object({
   items: z
@@ -70,10 +88,7 @@ export const needsInput = z.object({
       (needs) => needs.length >= 1 && needs.length <= MAX_NEED_COUNT,
       describeIssue('coverage.validation.needCount', { max: MAX_NEED_COUNT }),
     )
-    .refine(
-      (needs) => new Set(needs.map(getNeedKey)).size === needs.length,
-      describeIssue('coverage.validation.duplicateNeed'),
-    )
+    .refine(hasUniqueHours, DUPLICATE_NEED_ISSUE)
     .refine(
       (needs) => countPlaces(needs) <= MAX_WEEKLY_PLACES,
       describeIssue('coverage.validation.placeCount', { max: MAX_WEEKLY_PLACES }),

@@ -1,5 +1,5 @@
 /** Auto-fill problems for tests and the benchmark. The same seed gives the same week. */
-import { HOURS_PER_DAY } from '@dangbeon/rules/availability.js';
+import { HOURS_PER_DAY, WEEKDAY_INDEXES } from '@dangbeon/rules/availability.js';
 import { listWeekSlots } from '@dangbeon/rules/coverage/needs.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
 import fc from 'fast-check';
@@ -7,8 +7,6 @@ import fc from 'fast-check';
 export const WEEK_START = '2027-03-15';
 export const ADULT_LIMITS = { weekMinutes: 52 * 60, dayMinutes: Infinity, allowsNight: true };
 export const MINOR_LIMITS = { weekMinutes: 35 * 60, dayMinutes: 7 * 60, allowsNight: false };
-
-const WEEKDAY_INDEXES = [...Array(DAYS_PER_WEEK).keys()];
 
 export function createCandidate(fields) {
   return {

@@ -27,11 +27,10 @@ function findOfferRefusal({ db, clock }, source) {
 
 function loadCover(context, source) {
   const offer = findCoverShift(context.db, source.id);
-  const canOffer = !offer && findOfferRefusal(context, source) === null;
-  const isUnfilled = canOffer || offer?.workerId === null;
-  const staff = isUnfilled ? listCandidates(context.db, source) : [];
+  const isNeeded = !offer?.workerId && findOfferRefusal(context, source) === null;
+  const staff = isNeeded ? listCandidates(context.db, source) : [];
   const freeStaff = staff.filter((candidate) => isFreeFor(candidate, source));
-  return { source, offer, canOffer, freeStaff };
+  return { source, offer, isNeeded, freeStaff };
 }
 
 export function getCover(context, ownerId, shiftId) {

@@ -5,11 +5,11 @@ export function toOpenShiftView({ shift, claim }) {
   return { ...toShiftView(shift), storeName: shift.storeName, ...claim };
 }
 
-export function toCoverView({ source, offer, canOffer, freeStaff }) {
+export function toCoverView({ source, offer, isNeeded, freeStaff }) {
   return {
     shift: toShiftView(source),
     offer: offer ? toTeamShiftView(offer) : null,
-    canOffer,
+    isNeeded,
     freeStaff: freeStaff.map(({ workerId, name }) => ({ workerId, name })),
   };
 }

@@ -1,0 +1,55 @@
+import { countPlaces, sumNeedMinutes } from '@dangbeon/rules/coverage/needs.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSaveNeeds } from '../../api/coverage';
+import { useFormats } from '../../utils/useFormats';
+import { Button, Column, ConfirmSheet, Hero, HeroFigures, Text } from '../ui';
+
+function ResetNeedsButton({ storeId }) {
+  const { t } = useTranslation();
+  const saveNeeds = useSaveNeeds(storeId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="glass"
+        label={t('coverage.needs.reset')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('coverage.needs.resetTitle')}
+          message={t('coverage.needs.resetBody')}
+          confirmLabel={t('common.confirm')}
+          onConfirm={() => saveNeeds([])}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function NeedsHero({ storeId, items, isSaved, sourceWeekStart }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <Hero>
+      <Column gap="xs">
+        <Text variant="figure" color="onFill">
+          {t('coverage.needs.heroTitle')}
+        </Text>
+        <Text color="onFillMuted">
+          {isSaved ? t('coverage.needs.saved') : t('coverage.needs.fromWeek', { sourceWeekStart })}
+        </Text>
+      </Column>
+      <HeroFigures
+        variant="header"
+        figures={[
+          { label: t('coverage.needs.shiftCount'), value: formats.number(countPlaces(items)) },
+          { label: t('coverage.needs.paidTime'), value: formats.duration(sumNeedMinutes(items)) },
+        ]}
+      />
+      {isSaved && <ResetNeedsButton storeId={storeId} />}
+    </Hero>
+  );
+}
