@@ -7,6 +7,7 @@ export default {
   yesterday: 'Yesterday',
   list: {
     noMessages: 'No messages yet',
+    unread: '{{unread}} unread',
     ownPreview: 'You: {{text}}',
     senderPreview: '{{name}}: {{text}}',
     draftPreview: 'Draft: {{text}}',
@@ -45,6 +46,8 @@ export default {
     readBy: 'Read by {{readerCount}}',
     loadOlder: 'Load earlier messages',
     jumpToLatest: 'Go to the latest message',
+    noAccessTitle: 'You cannot open this chat',
+    backToList: 'Go to your chats',
   },
   notifications: {
     team: {

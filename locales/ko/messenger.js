@@ -6,6 +6,7 @@ export default {
   yesterday: '어제',
   list: {
     noMessages: '아직 메시지가 없어요',
+    unread: '안 읽은 메시지 {{unread}}개',
     ownPreview: '나: {{text}}',
     senderPreview: '{{name}}: {{text}}',
     draftPreview: '작성 중: {{text}}',
@@ -44,6 +45,8 @@ export default {
     readBy: '{{readerCount}}명 읽음',
     loadOlder: '이전 메시지 보기',
     jumpToLatest: '최근 메시지로 이동',
+    noAccessTitle: '들어갈 수 없는 채팅방이에요',
+    backToList: '채팅 목록으로',
   },
   notifications: {
     team: {

@@ -2,7 +2,7 @@ import { assertAllowed, assertFound } from '../../http/ApiError.js';
 import { publishEvent } from '../../live/events.js';
 import { findSharedStoreId } from '../memberships/sharedStore.js';
 import { findUser } from '../users/queries.js';
-import { findPhoto, shareChatOrRequest, updateProfilePhotoId } from './queries.js';
+import { findPhoto, hasSharedChatOrRequest, updateProfilePhotoId } from './queries.js';
 import { discardPhoto, retainPhoto, storePhoto } from './storage.js';
 
 function replaceProfilePhoto(context, userId, photoId) {
@@ -32,6 +32,6 @@ export function assertProfilePhotoVisible(db, photoId, viewerId) {
   assertAllowed(
     ownerId === viewerId ||
       findSharedStoreId(db, viewerId, ownerId) ||
-      shareChatOrRequest(db, viewerId, ownerId),
+      hasSharedChatOrRequest(db, viewerId, ownerId),
   );
 }

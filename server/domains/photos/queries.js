@@ -30,11 +30,14 @@ export function updateProfilePhotoId(db, userId, photoId) {
   return db.get('UPDATE users SET photoId = ? WHERE id = ? RETURNING *', photoId, userId);
 }
 
-export function shareChatOrRequest(db, userId, peerId) {
+/** `+toId` makes SQLite use the sender's index, since an owner receives many requests. */
+export function hasSharedChatOrRequest(db, userId, peerId) {
   const row = db.get(
     `SELECT 1 FROM channels
      WHERE firstUserId = min(:userId, :peerId) AND secondUserId = max(:userId, :peerId)
-       AND lastSequence > 0`,
+       AND lastSequence > 0
+     UNION ALL SELECT 1 FROM requests WHERE fromId = :userId AND +toId = :peerId
+     UNION ALL SELECT 1 FROM requests WHERE fromId = :peerId AND +toId = :userId`,
     { userId, peerId },
   );
   return row !== undefined;

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/hooks';
+import { useNotificationSettings, usePushRegistration } from '../../api/notifications';
+import { reportError } from '../../device/errorReporting';
+import { useServices } from '../../device/ServicesContext';
+import { scheduleShiftReminders } from '../../store/shiftReminders';
+
+const DUTY_EVENTS = [
+  'shift.changed',
+  'shift.published',
+  'attendance.changed',
+  'membership.changed',
+];
+
+/** Schedules reminders on the phone, so that they fire while the app is closed or offline. */
+export function ShiftReminders() {
+  const { t } = useTranslation();
+  const { push } = useServices();
+  const isGranted = usePushRegistration().permission === 'granted';
+  const duty = useApiQuery('/me/duty', { refreshOn: DUTY_EVENTS }).data;
+  const settings = useNotificationSettings().data;
+
+  useEffect(() => {
+    if (!isGranted || !duty || !settings) return;
+    scheduleShiftReminders(push, { duty, settings, t }).catch(reportError);
+  }, [push, isGranted, duty, settings, t]);
+
+  return null;
+}

@@ -1,0 +1,11 @@
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+    /** Returns the unsubscriber. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
