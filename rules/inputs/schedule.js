@@ -22,7 +22,10 @@ const shiftFields = {
   end: endTimeField,
 };
 const defaultedBreakField = makeOptional(breakMinField).transform((breakMin) => breakMin ?? 0);
-const repeatDatesField = z.array(dateField).max(DAYS_PER_WEEK);
+const saveOptionFields = {
+  reason: makeOptional(reasonField),
+  repeatDates: z.array(dateField).max(DAYS_PER_WEEK).default([]),
+};
 
 function defineShiftInput(extraFields) {
   return z
@@ -44,18 +47,14 @@ export const weekInput = z.object({
 
 export const shiftInput = defineShiftInput();
 
+/** `repeatDates` adds drafts with the same person and times. `reason` applies only to an edit. */
+export const shiftFormInput = defineShiftInput(saveOptionFields);
+
 /** The action merges these into the stored shift and validates the result with `shiftInput`. */
 export const shiftChangesInput = z
-  .object({ ...shiftFields, breakMin: breakMinField, reason: makeOptional(reasonField) })
-  .partial();
-
-export const repeatInput = z.object({ dates: repeatDatesField.min(1) });
-
-/** The planner's sheet saves a shift and repeats it in one form. */
-export const shiftFormInput = defineShiftInput({
-  reason: makeOptional(reasonField),
-  repeatDates: repeatDatesField,
-});
+  .object({ ...shiftFields, breakMin: breakMinField })
+  .partial()
+  .extend(saveOptionFields);
 
 export const shiftRangeInput = z
   .object({ from: dateField, to: dateField })

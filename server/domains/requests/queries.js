@@ -47,6 +47,16 @@ export function listPendingRequests(db, user) {
   );
 }
 
+/** Returns the sender's record that a correction names, directly or through its shift. */
+export function findCorrectedRecord(db, { attendanceId, shiftId, fromId }) {
+  const record = db.get(
+    'SELECT * FROM attendance WHERE id = ? OR shiftId = ?',
+    attendanceId,
+    shiftId,
+  );
+  return record?.workerId === fromId ? record : undefined;
+}
+
 export function listExpiredSwaps(db, now) {
   return db.all("SELECT * FROM requests WHERE status = 'pending' AND expiresAt <= ?", now);
 }

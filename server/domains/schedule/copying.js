@@ -1,7 +1,6 @@
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import * as queries from './queries.js';
-import { getOwnedShift } from './shifts.js';
 import { placeShift, publishShiftChanges } from './shiftWrites.js';
 
 const SKIP_REASON_BY_ERROR_CODE = {
@@ -25,10 +24,11 @@ function placeCopy(context, store, source, date, copiedFromId) {
   }
 }
 
-function finishCopying(context, store, outcomes) {
-  const shifts = outcomes.map((outcome) => outcome.shift).filter(Boolean);
-  publishShiftChanges(context, store, shifts);
-  return { shifts, skipped: outcomes.map((outcome) => outcome.skipped).filter(Boolean) };
+function splitOutcomes(outcomes) {
+  return {
+    shifts: outcomes.map((outcome) => outcome.shift).filter(Boolean),
+    skipped: outcomes.map((outcome) => outcome.skipped).filter(Boolean),
+  };
 }
 
 /** Copies the previous week's shifts into the week of `weekStart`, as drafts. */
@@ -45,17 +45,17 @@ export function copyPreviousWeek(context, store, weekStart) {
         return { skipped: { ...source, date, reason: 'alreadyCopied' } };
       return placeCopy(context, store, source, date, source.id);
     });
-    return finishCopying(context, store, outcomes);
+    const copies = splitOutcomes(outcomes);
+    publishShiftChanges(context, store, copies.shifts);
+    return copies;
   });
 }
 
-/** Adds a draft with the same person and times on each of `dates`. */
-export function repeatShift(context, ownerId, shiftId, dates) {
-  return context.db.write(() => {
-    const { shift, store } = getOwnedShift(context.db, shiftId, ownerId);
-    const outcomes = [...new Set(dates)]
-      .sort()
-      .map((date) => placeCopy(context, store, shift, date));
-    return finishCopying(context, store, outcomes);
-  });
+/** Call inside `db.write`. Adds a draft with the same person and times on each other date. */
+export function repeatShift(context, store, shift, dates) {
+  const outcomes = [...new Set(dates)]
+    .filter((date) => date !== shift.date)
+    .sort()
+    .map((date) => placeCopy(context, store, shift, date));
+  return splitOutcomes(outcomes);
 }

@@ -1,9 +1,12 @@
+import { isAvailableFor } from '@dangbeon/rules/availability.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { listUnoccupiedStaff } from './queries.js';
 
 /** Lists the staff who could take `shift`. */
 export function listFreeWorkerIds(db, shift) {
-  return listUnoccupiedStaff(db, shift).map((member) => member.workerId);
+  return listUnoccupiedStaff(db, shift)
+    .filter((member) => isAvailableFor(member.hourMask, shift))
+    .map((member) => member.workerId);
 }
 
 /** @returns {Map<string, object[]>} Per worker id, those of `shifts` that they could still take. */

@@ -1,3 +1,6 @@
+const IN_STORE_WEEK = `storeId = :storeId
+  AND date BETWEEN :weekStart AND date(:weekStart, '+6 days')`;
+
 const HAS_CHECK_IN = `EXISTS (
   SELECT 1 FROM attendance WHERE shiftId = shifts.id AND state IN ('working', 'left')
 )`;
@@ -10,10 +13,9 @@ export function findShift(db, shiftId) {
 /** Lists a week's draft and published shifts in start order, each with its `workerName`. */
 export function listWeekShifts(db, storeId, weekStart) {
   return db.all(
-    `SELECT shifts.*, users.name AS workerName
+    `SELECT shifts.*, users.name AS workerName, ${HAS_CHECK_IN} AS hasCheckIn
      FROM shifts LEFT JOIN users ON users.id = shifts.workerId
-     WHERE storeId = :storeId AND date BETWEEN :weekStart AND date(:weekStart, '+6 days')
-       AND status <> 'cancelled'
+     WHERE ${IN_STORE_WEEK} AND status <> 'cancelled'
      ORDER BY startAt, shifts.id`,
     { storeId, weekStart },
   );
@@ -59,7 +61,7 @@ export function findOverlappingShift(db, shift) {
 /** Lists the staff who are employed on the shift's date and have no leave or overlapping shift. */
 export function listUnoccupiedStaff(db, shift) {
   return db.all(
-    `SELECT workerId FROM memberships
+    `SELECT workerId, hourMask FROM memberships LEFT JOIN availability USING (workerId)
      WHERE storeId = :storeId AND status = 'active'
        AND :date BETWEEN startDate AND coalesce(endDate, :date)
        AND workerId NOT IN (
@@ -80,6 +82,32 @@ export function hasConfirmedLeave(db, { storeId, workerId, date }) {
     workerId,
   );
   return row !== undefined;
+}
+
+export function listWeekLeave(db, storeId, weekStart) {
+  return db.all(
+    `SELECT workerId, date FROM confirmedLeave
+     WHERE ${IN_STORE_WEEK}`,
+    { storeId, weekStart },
+  );
+}
+
+/** Lists the `limit` most frequent combinations of start, end and break between two dates. */
+export function listFrequentTimes(db, storeId, { from, to, limit }) {
+  return db.all(
+    `SELECT start, end, breakMin, count(*) AS useCount FROM shifts
+     WHERE storeId = :storeId AND date BETWEEN :from AND :to AND status <> 'cancelled'
+     GROUP BY start, end, breakMin ORDER BY useCount DESC, start LIMIT :limit`,
+    { storeId, from, to, limit },
+  );
+}
+
+export function countWeekShifts(db, storeId, weekStart) {
+  return db.get(
+    `SELECT count(*) AS count FROM shifts
+     WHERE ${IN_STORE_WEEK} AND status <> 'cancelled'`,
+    { storeId, weekStart },
+  ).count;
 }
 
 export function insertShift(db, shift) {

@@ -1,22 +1,29 @@
 import {
-  repeatInput,
   shiftChangesInput,
-  shiftInput,
+  shiftFormInput,
   shiftRangeInput,
   weekInput,
 } from '@dangbeon/rules/inputs/schedule.js';
 import { Router } from 'express';
 import { requireStoreMember, requireStoreOwner } from '../stores/access.js';
-import { copyPreviousWeek, repeatShift } from './copying.js';
+import { copyPreviousWeek } from './copying.js';
 import { discardDrafts, publishWeek } from './drafts.js';
+import { getPlannerWeek } from './planner.js';
 import {
   addShift,
   editShift,
+  getVisibleShift,
   listPublishedWorkerShifts,
   listVisibleShifts,
   removeShift,
 } from './shifts.js';
-import { toCopyResultView, toOwnShiftView, toShiftView, toTeamShiftView } from './views.js';
+import {
+  toCopyResultView,
+  toOwnShiftView,
+  toSavedShiftView,
+  toShiftView,
+  toTeamShiftView,
+} from './views.js';
 
 export const router = Router();
 
@@ -33,23 +40,28 @@ router.get('/stores/:storeId/shifts', requireStoreMember, (req, res) => {
 });
 
 router.post('/stores/:storeId/shifts', requireStoreOwner, async (req, res) => {
-  const shift = await addShift(req.context, req.store, shiftInput.parse(req.body));
-  res.status(201).json(toShiftView(shift));
+  const saved = await addShift(req.context, req.store, shiftFormInput.parse(req.body));
+  res.status(201).json(toSavedShiftView(saved));
+});
+
+router.get('/shifts/:shiftId', (req, res) => {
+  res.json(toShiftView(getVisibleShift(req.context.db, req.params.shiftId, req.user.id)));
 });
 
 router.patch('/shifts/:shiftId', async (req, res) => {
   const changes = shiftChangesInput.parse(req.body);
-  res.json(toShiftView(await editShift(req.context, req.user.id, req.params.shiftId, changes)));
+  res.json(
+    toSavedShiftView(await editShift(req.context, req.user.id, req.params.shiftId, changes)),
+  );
 });
 
 router.delete('/shifts/:shiftId', async (req, res) => {
   res.json(toShiftView(await removeShift(req.context, req.user.id, req.params.shiftId)));
 });
 
-router.post('/shifts/:shiftId/repeat', async (req, res) => {
-  const { dates } = repeatInput.parse(req.body);
-  const result = await repeatShift(req.context, req.user.id, req.params.shiftId, dates);
-  res.json(toCopyResultView(result));
+router.get('/stores/:storeId/weeks/:weekStart', requireStoreOwner, (req, res) => {
+  const { weekStart } = weekInput.parse(req.params);
+  res.json(getPlannerWeek(req.context.db, req.store, weekStart));
 });
 
 router.post('/stores/:storeId/weeks/:weekStart/copy', requireStoreOwner, async (req, res) => {

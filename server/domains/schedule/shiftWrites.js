@@ -27,7 +27,7 @@ function assertNoCheckIn(db, shift) {
 }
 
 /** Returns the id of the membership that employs `workerId` on `date`; null for an open shift. */
-export function resolveMembershipId(db, store, { workerId, date }) {
+function resolveMembershipId(db, store, { workerId, date }) {
   if (workerId === null) return null;
   const membership = findActiveMembership(db, store.id, workerId);
   if (!membership || !isEmployedOn(membership, date)) {

@@ -2,6 +2,7 @@ import { shiftInput } from '@dangbeon/rules/inputs/schedule.js';
 import { ApiError, assertFound } from '../../http/ApiError.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { getOwnedStore } from '../stores/access.js';
+import { repeatShift } from './copying.js';
 import { notifyFreeStaff } from './openShifts.js';
 import * as queries from './queries.js';
 import { cancelShift, changeShifts, placeShift, publishShiftChanges } from './shiftWrites.js';
@@ -19,7 +20,15 @@ export function listPublishedWorkerShifts(db, workerId, range) {
   return queries.listWorkerShifts(db, workerId, range).filter(isPublished);
 }
 
-export function getOwnedShift(db, shiftId, ownerId) {
+/** Returns a shift to its store's owner, or a published one to its worker. */
+export function getVisibleShift(db, shiftId, userId) {
+  const shift = assertFound(queries.findShift(db, shiftId));
+  if (shift.workerId === userId) return assertFound(isPublished(shift) && shift);
+  getOwnedStore(db, shift.storeId, userId);
+  return shift;
+}
+
+function getOwnedShift(db, shiftId, ownerId) {
   const shift = assertFound(queries.findShift(db, shiftId));
   const store = getOwnedStore(db, shift.storeId, ownerId);
   if (shift.status === 'cancelled') throw new ApiError(409, 'schedule.alreadyCancelled');
@@ -50,28 +59,37 @@ function notifyOfEdit(context, store, { before, after, reason }) {
   notifyShiftWorker(context, store, after, type, { ...previous, reason });
 }
 
-export function addShift(context, store, input) {
+/** Returns the new `shift` and its `repeats`. */
+export function addShift(context, store, { repeatDates, ...input }) {
   return context.db.write(() => {
     const shift = placeShift(context, store, input);
-    publishShiftChanges(context, store, [shift]);
-    return shift;
+    const repeats = repeatShift(context, store, shift, repeatDates);
+    publishShiftChanges(context, store, [shift, ...repeats.shifts]);
+    return { shift, repeats };
   });
 }
 
-export function editShift(context, ownerId, shiftId, { reason, ...input }) {
+function applyEdit(context, store, shift, { reason, ...input }) {
+  const changes = shiftInput.parse({ ...shift, ...input });
+  if (Object.keys(changes).every((field) => changes[field] === shift[field])) return shift;
+
+  const [edited] = changeShifts(context, store, [{ shift, changes }]);
+  // Checked after the change, so that a change that is refused anyway does not ask for a reason.
+  if (shift.hasCheckIn && !reason) {
+    throw new ApiError(422, 'schedule.reasonRequired', { field: 'reason' });
+  }
+  if (isPublished(shift)) notifyOfEdit(context, store, { before: shift, after: edited, reason });
+  return edited;
+}
+
+/** Returns the edited `shift` and its `repeats`. */
+export function editShift(context, ownerId, shiftId, { repeatDates, ...input }) {
   return context.db.write(() => {
     const { shift, store } = getOwnedShift(context.db, shiftId, ownerId);
-    const changes = shiftInput.parse({ ...shift, ...input });
-    if (Object.keys(changes).every((field) => changes[field] === shift[field])) return shift;
-
-    const [edited] = changeShifts(context, store, [{ shift, changes }]);
-    // Checked after the change, so that a change that is refused anyway does not ask for a reason.
-    if (shift.hasCheckIn && !reason) {
-      throw new ApiError(422, 'schedule.reasonRequired', { field: 'reason' });
-    }
-    if (isPublished(shift)) notifyOfEdit(context, store, { before: shift, after: edited, reason });
-    publishShiftChanges(context, store, [shift, edited]);
-    return edited;
+    const edited = applyEdit(context, store, shift, input);
+    const repeats = repeatShift(context, store, edited, repeatDates);
+    publishShiftChanges(context, store, [shift, edited, ...repeats.shifts]);
+    return { shift: edited, repeats };
   });
 }
 

@@ -8,7 +8,12 @@ export function toShiftView(shift) {
 
 /** A row of `listWeekShifts`, which colleagues may see. */
 export function toTeamShiftView(shift) {
-  return { ...toShiftView(shift), membershipId: shift.membershipId, workerName: shift.workerName };
+  return { ...toShiftView(shift), workerName: shift.workerName };
+}
+
+/** Leaves out what the planner's row already says, since a week can hold thousands of shifts. */
+export function toPlannerShiftView({ id, date, start, end, breakMin, status, hasCheckIn }) {
+  return { id, date, start, end, breakMin, status, hasCheckIn: hasCheckIn === 1 };
 }
 
 /** A row of `listWorkerShifts`, for that worker only. */
@@ -23,4 +28,8 @@ function toSkippedView({ id, workerId, workerName, date, start, end, reason }) {
 
 export function toCopyResultView({ shifts, skipped }) {
   return { items: shifts.map(toShiftView), skipped: skipped.map(toSkippedView) };
+}
+
+export function toSavedShiftView({ shift, repeats }) {
+  return { ...toShiftView(shift), repeats: toCopyResultView(repeats) };
 }
