@@ -16,7 +16,7 @@ export default {
     days: '근무일',
     people: '출근',
   },
-  tags: { overdue: '출근 시각 지남', flagged: '확인 필요', edited: '수정됨', offline: '오프라인' },
+  tags: { overdue: '시간 지남', flagged: '확인 필요', edited: '수정됨', offline: '오프라인' },
   flags: {
     autoCheckOut: { label: '자동 퇴근', detail: '퇴근을 찍지 않아 자동으로 퇴근 처리됐어요.' },
     missingCheckOut: {
@@ -47,7 +47,7 @@ export default {
     },
   },
   board: {
-    title: '실시간 출퇴근 현황',
+    title: '실시간 현황',
     offTitle: '오늘 근무 없음',
     shift: '근무 {{startAt, time}}–{{endAt, time}}',
     nextShift: '다음 {{startAt, time}}–{{endAt, time}}',

@@ -17,6 +17,8 @@ CREATE TABLE attendance (
   -- An absent record that is edited was voided by the owner.
   edited INTEGER NOT NULL DEFAULT 0 CHECK (edited IN (0, 1)),
   editedAt INTEGER,
+  -- The owner set or approved the check-out, so no check may change it.
+  checkOutLocked INTEGER NOT NULL DEFAULT 0 CHECK (checkOutLocked IN (0, 1)),
   offline INTEGER NOT NULL DEFAULT 0 CHECK (offline IN (0, 1)),
   flags TEXT NOT NULL DEFAULT '[]' CHECK (json_valid(flags)),
   -- The latest check-in that reopened the record, and the minutes away before all of them.

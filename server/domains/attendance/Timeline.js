@@ -36,11 +36,14 @@ export class Timeline {
     return this.#listByLastCheckIn().findLast((record) => getLastCheckIn(record) <= instant);
   }
 
-  /** Returns the first check-in after `instant`. Only a check that arrives out of order has one. */
-  findNextCheckIn(instant) {
-    return this.#listByLastCheckIn()
-      .map(getLastCheckIn)
-      .find((checkIn) => checkIn > instant);
+  /** Returns the check-in that follows `record`. Only a check that arrives out of order has one. */
+  findNextCheckIn(record) {
+    const [nextCheckIn] = this.records
+      .filter((other) => other.id !== record.id)
+      .flatMap((other) => [other.checkIn, other.resumedAt])
+      .filter((checkIn) => checkIn !== null && checkIn > getLastCheckIn(record))
+      .sort((first, second) => first - second);
+    return nextCheckIn;
   }
 
   /** Returns the shift's stored record, or an unsaved blank one. */

@@ -10,13 +10,7 @@ import { DAY_MS, toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { findStore } from '../stores/queries.js';
 import { closeAutomatically, removeCheckOut, revertAutomaticClose } from './closing.js';
-import {
-  createUnscheduledRecord,
-  isAutoClosed,
-  isCheckOutLocked,
-  isVoided,
-  mergeFlags,
-} from './records.js';
+import { createUnscheduledRecord, isAutoClosed, isVoided, mergeFlags } from './records.js';
 import { listShiftsCancelledAfter } from './shiftQueries.js';
 
 function assertNoOwnerEdit(hasOwnerEdit) {
@@ -91,7 +85,7 @@ function addCheckIn(record, check) {
   if (record.checkOut === null || check.at < record.checkOut) {
     throw new ApiError(409, 'attendance.alreadyRecorded');
   }
-  assertNoOwnerEdit(isCheckOutLocked(record));
+  assertNoOwnerEdit(record.checkOutLocked);
   return resumeRecord(record, check.at);
 }
 
@@ -105,7 +99,7 @@ export function applyCheckIn(db, timeline, { store, membership }, check) {
   const shift = selectCheckInShift(storeShifts, timeline.records, check.at);
   const previousRecord = timeline.findLatestRecord(check.at);
   if (previousRecord && isRepeatedCheckIn(timeline, previousRecord, shift, check)) {
-    assertNoOwnerEdit(isCheckOutLocked(previousRecord));
+    assertNoOwnerEdit(previousRecord.checkOutLocked);
     return { record: previousRecord, isRepeat: true };
   }
 
@@ -119,7 +113,7 @@ export function applyCheckIn(db, timeline, { store, membership }, check) {
     offline: target.offline || check.offline,
   };
 
-  const nextCheckIn = fields.checkOut === null ? timeline.findNextCheckIn(check.at) : undefined;
+  const nextCheckIn = fields.checkOut === null ? timeline.findNextCheckIn(fields) : undefined;
   const record = nextCheckIn
     ? closeAutomatically(timeline, store, fields, nextCheckIn)
     : timeline.saveRecord(store, fields);

@@ -2,7 +2,7 @@ import { getAutoCheckOutAt, getCheckOutDeadline } from '@dangbeon/rules/attendan
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { revertAutomaticClose, saveClosedRecord } from './closing.js';
-import { isAutoClosed, isCheckOutLocked, isVoided, mergeFlags } from './records.js';
+import { isAutoClosed, isVoided, mergeFlags } from './records.js';
 
 function createNothingOpenError(timeline, { storeId, at }) {
   const wasVoided = timeline.records.some(
@@ -24,7 +24,10 @@ export function applyCheckOut(timeline, store, check) {
 
   const coveredShifts = timeline.listCoveredShifts(latestRecord);
   const isPastDeadline = check.at > getCheckOutDeadline(latestRecord, coveredShifts);
-  if (!isPastDeadline && timeline.listSegments(latestRecord).some(isCheckOutLocked)) {
+  if (
+    !isPastDeadline &&
+    timeline.listSegments(latestRecord).some((segment) => segment.checkOutLocked)
+  ) {
     throw new ApiError(409, 'attendance.editedByOwner');
   }
   if (latestRecord.checkOut !== null && !isAutoClosed(latestRecord)) {

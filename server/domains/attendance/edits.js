@@ -20,7 +20,13 @@ function saveEdit(context, store, fields, edit) {
   const { db, clock } = context;
   const previous = findRecord(db, fields.id) ?? { ...fields, ...BLANK_FIELDS };
   const at = clock.now();
-  const record = saveRecord(context, store, { ...fields, edited: true, editedAt: at, flags: [] });
+  const record = saveRecord(context, store, {
+    ...fields,
+    edited: true,
+    editedAt: at,
+    checkOutLocked: fields.checkOut !== null,
+    flags: [],
+  });
   insertEdit(db, {
     ...edit,
     id: createId(),

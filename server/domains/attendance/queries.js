@@ -16,6 +16,7 @@ function deserializeRecord(row) {
   return {
     ...row,
     edited: row.edited === 1,
+    checkOutLocked: row.checkOutLocked === 1,
     offline: row.offline === 1,
     flags: JSON.parse(row.flags),
   };
@@ -93,18 +94,19 @@ export function upsertRecord(db, record) {
   db.run(
     `INSERT INTO attendance (id, membershipId, storeId, workerId, shiftId, date, checkIn, checkOut,
                              breakMin, inMethod, outMethod, state, edited, editedAt, offline, flags,
-                             resumedAt, awayMin, splitFromId)
+                             resumedAt, awayMin, splitFromId, checkOutLocked)
      VALUES (:id, :membershipId, :storeId, :workerId, :shiftId, :date, :checkIn, :checkOut,
              :breakMin, :inMethod, :outMethod, :state, :edited, :editedAt, :offline, :flags,
-             :resumedAt, :awayMin, :splitFromId)
+             :resumedAt, :awayMin, :splitFromId, :checkOutLocked)
      ON CONFLICT (id) DO UPDATE
      SET date = :date, checkIn = :checkIn, checkOut = :checkOut, breakMin = :breakMin,
          inMethod = :inMethod, outMethod = :outMethod, state = :state, edited = :edited,
          editedAt = :editedAt, offline = :offline, flags = :flags, resumedAt = :resumedAt,
-         awayMin = :awayMin, splitFromId = :splitFromId`,
+         awayMin = :awayMin, splitFromId = :splitFromId, checkOutLocked = :checkOutLocked`,
     {
       ...record,
       edited: Number(record.edited),
+      checkOutLocked: Number(record.checkOutLocked),
       offline: Number(record.offline),
       flags: JSON.stringify(record.flags),
     },

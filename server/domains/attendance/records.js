@@ -9,6 +9,7 @@ export const BLANK_FIELDS = {
   checkOut: null,
   inMethod: null,
   outMethod: null,
+  checkOutLocked: false,
   offline: false,
   flags: [],
   resumedAt: null,
@@ -57,12 +58,6 @@ export function isVoided(record) {
 /** True if the server closed the record and the owner has not reviewed it. */
 export function isAutoClosed(record) {
   return record.checkOut !== null && record.outMethod === null && !record.edited;
-}
-
-/** True if the owner set or approved the check-out. An edit to a record still open leaves it free. */
-export function isCheckOutLocked(record) {
-  if (!record.edited || record.checkOut === null) return false;
-  return record.outMethod === 'manual' || record.editedAt >= record.checkOut;
 }
 
 function deriveState({ checkIn, checkOut }) {

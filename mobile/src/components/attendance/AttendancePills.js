@@ -16,7 +16,7 @@ export function DutyPill({ status }) {
 }
 
 /** The record's state, followed by whatever is notable about it. */
-export function RecordPills({ record }) {
+export function RecordPills({ record, children }) {
   const { t } = useTranslation();
   return (
     <Row gap="xs" wrap>
@@ -29,6 +29,7 @@ export function RecordPills({ record }) {
       {record.flags.map((flag) => (
         <Pill key={flag} tone="warning" icon="flag" label={t(`attendance.flags.${flag}.label`)} />
       ))}
+      {children}
     </Row>
   );
 }

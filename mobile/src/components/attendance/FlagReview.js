@@ -10,6 +10,8 @@ function ReviewButtons({ record }) {
   // ISO instants in UTC sort as text.
   const endsAfterShift =
     Boolean(shiftEndAt && checkOut) && checkIn < shiftEndAt && shiftEndAt < checkOut;
+  // A check-out that the worker really made is paid time, so keeping it is the default.
+  const suggestsScheduledEnd = endsAfterShift && record.outMethod === null;
 
   async function submitReview(resolution) {
     const reason = t(`attendance.review.reason.${resolution}`);
@@ -21,12 +23,13 @@ function ReviewButtons({ record }) {
     <Column gap="sm">
       {endsAfterShift && (
         <Button
+          variant={suggestsScheduledEnd ? 'primary' : 'tinted'}
           label={t('attendance.review.scheduledEnd', { shiftEndAt })}
           onPress={() => submitReview('scheduledEnd')}
         />
       )}
       <Button
-        variant="tinted"
+        variant={suggestsScheduledEnd ? 'tinted' : 'primary'}
         label={t('attendance.review.keep')}
         onPress={() => submitReview('keep')}
       />

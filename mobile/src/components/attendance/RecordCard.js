@@ -1,7 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../../utils/useFormats';
-import { Avatar, Card, Column, IconSquare, ListRow, Row, Text } from '../ui';
+import { Avatar, Card, IconSquare, ListRow, Text } from '../ui';
 import { RecordPills } from './AttendancePills';
 import { formatRecordTimes, formatWorkerName, joinDetails } from './recordText';
 
@@ -24,15 +25,16 @@ export function RecordCard({ record, showsStore, showsDate, children }) {
         detail={joinDetails([showsDate && formats.day(record.date), formatDetail(t, record)])}
         onPress={() => linkTo(`/records/${record.id}`)}
       />
-      <Row spread>
-        <Column grow>
-          <RecordPills record={record} />
-        </Column>
+      <RecordPills record={record}>
         {record.state === 'left' && (
-          <Text variant="amount">{formats.duration(record.minutes)}</Text>
+          <Text variant="amount" style={styles.duration}>
+            {formats.duration(record.minutes)}
+          </Text>
         )}
-      </Row>
+      </RecordPills>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ duration: { marginLeft: 'auto' } });

@@ -40,8 +40,8 @@ function NoStaffYet({ storeId }) {
   );
 }
 
-/** @param {{ query: object }} props `query` is the result of `useBoard`. */
-export function BoardList({ storeId, query, header, footer }) {
+/** `query` is the result of `useBoard`. Other props go to QueryList. */
+export function BoardList({ storeId, query, footer, ...props }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = [...(query.data?.items ?? [])].sort(compareItems);
@@ -63,7 +63,6 @@ export function BoardList({ storeId, query, header, footer }) {
       getKey={(item) => item.membershipId}
       renderItem={renderRow}
       empty={<NoStaffYet storeId={storeId} />}
-      header={header}
       footer={
         <Column>
           {items.length > COLLAPSED_ROW_COUNT && (
@@ -81,6 +80,7 @@ export function BoardList({ storeId, query, header, footer }) {
           {footer}
         </Column>
       }
+      {...props}
     />
   );
 }
