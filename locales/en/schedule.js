@@ -1,7 +1,6 @@
 export default {
   store: 'Store',
   openRow: 'Open shifts',
-  formerWorker: 'Former worker',
   searchName: 'Search by name',
   noNameMatch: 'Nobody has that name.',
   morePeople: 'Search to find the other {{hiddenCount}}.',

@@ -1,7 +1,6 @@
 export default {
   store: '매장',
   openRow: '빈 근무',
-  formerWorker: '이전 직원',
   searchName: '이름으로 찾기',
   noNameMatch: '그런 이름의 직원이 없어요.',
   morePeople: '나머지 {{hiddenCount}}명은 이름으로 찾아 주세요.',

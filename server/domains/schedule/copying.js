@@ -38,7 +38,9 @@ export function copyPreviousWeek(context, store, weekStart) {
     const copiedIds = new Set(
       queries.listWeekShifts(db, store.id, weekStart).map((shift) => shift.copiedFromId),
     );
-    const sources = queries.listWeekShifts(db, store.id, addDays(weekStart, -DAYS_PER_WEEK));
+    const sources = queries
+      .listWeekShifts(db, store.id, addDays(weekStart, -DAYS_PER_WEEK))
+      .filter((shift) => !queries.isNoShowCover(db, shift.id));
     const outcomes = sources.map((source) => {
       const date = addDays(source.date, DAYS_PER_WEEK);
       if (copiedIds.has(source.id))

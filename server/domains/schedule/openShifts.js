@@ -1,24 +1,19 @@
-import { isAvailableFor } from '@dangbeon/rules/availability.js';
+import { isFreeFor } from '@dangbeon/rules/coverage/obstacles.js';
 import { notifyUser } from '../notifications/notifyUser.js';
-import { listUnoccupiedStaff } from './queries.js';
+import { listCandidates } from './candidates.js';
 
-/** Lists the staff who could take `shift`. */
-export function listFreeWorkerIds(db, shift) {
-  return listUnoccupiedStaff(db, shift)
-    .filter((member) => isAvailableFor(member.hourMask, shift))
-    .map((member) => member.workerId);
-}
-
-/** @returns {Map<string, object[]>} Per worker id, those of `shifts` that they could still take. */
+/**
+ * @param {object[]} shifts Open shifts of one store in one week.
+ * @returns {Map<string, object[]>} Per worker id, those of `shifts` that they could still take.
+ */
 export function groupByFreeWorker({ db, clock }, shifts) {
-  const shiftsByWorkerId = new Map();
-  for (const shift of shifts.filter(({ endAt }) => endAt > clock.now())) {
-    for (const workerId of listFreeWorkerIds(db, shift)) {
-      if (!shiftsByWorkerId.has(workerId)) shiftsByWorkerId.set(workerId, []);
-      shiftsByWorkerId.get(workerId).push(shift);
-    }
-  }
-  return shiftsByWorkerId;
+  const unfinishedShifts = shifts.filter(({ endAt }) => endAt > clock.now());
+  if (unfinishedShifts.length === 0) return new Map();
+  const entries = listCandidates(db, shifts[0]).map((candidate) => [
+    candidate.workerId,
+    unfinishedShifts.filter((shift) => isFreeFor(candidate, shift)),
+  ]);
+  return new Map(entries.filter(([, freeShifts]) => freeShifts.length > 0));
 }
 
 /** Call inside `db.write`. */
@@ -28,14 +23,13 @@ export function notifyOfOpenShifts(context, store, userId, shifts) {
     userId,
     type: shifts.length === 1 ? 'schedule.openShift' : 'schedule.openShifts',
     params: { storeName: store.name, date, start, end, shiftCount: shifts.length },
-    link: `/schedule?weekStart=${weekStart}`,
+    link: `/schedule?weekStart=${weekStart}&view=open`,
   });
 }
 
 /**
  * Call inside `db.write`. Tells each worker, once, of the open `shifts` that they are free for.
  * @param {string} [excludedWorkerId] The person whose shift is being covered.
- * @returns {string[]} The ids of the notified workers.
  */
 export function notifyFreeStaff(context, store, shifts, excludedWorkerId) {
   const shiftsByWorkerId = groupByFreeWorker(context, shifts);
@@ -43,5 +37,4 @@ export function notifyFreeStaff(context, store, shifts, excludedWorkerId) {
   for (const [workerId, freeShifts] of shiftsByWorkerId) {
     notifyOfOpenShifts(context, store, workerId, freeShifts);
   }
-  return [...shiftsByWorkerId.keys()];
 }

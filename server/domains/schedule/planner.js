@@ -87,10 +87,5 @@ export function getPlannerWeek(db, store, weekStart) {
     openShifts: (shiftsByMembershipId.get(null) ?? []).map(toPlannerShiftView),
     cost: sumCosts(costs),
     usualShifts: listUsualShifts(db, store.id, weekStart),
-    previousWeekShiftCount: queries.countWeekShifts(
-      db,
-      store.id,
-      addDays(weekStart, -DAYS_PER_WEEK),
-    ),
   };
 }

@@ -46,32 +46,24 @@ export function listCancellableShifts(db, { storeId, membershipId, fromDate, fro
 }
 
 /** A shift lasts under 24 hours, so only shifts on adjacent dates can overlap it. */
-const OVERLAPS_SHIFT = `date BETWEEN date(:date, '-1 day') AND date(:date, '+1 day')
-  AND startAt < :endAt AND endAt > :startAt AND shifts.status <> 'cancelled' AND shifts.id <> :id`;
-
 export function findOverlappingShift(db, shift) {
   return db.get(
     `SELECT shifts.*, stores.ownerId, stores.name AS storeName
      FROM shifts JOIN stores ON stores.id = shifts.storeId
-     WHERE workerId = :workerId AND ${OVERLAPS_SHIFT}`,
+     WHERE workerId = :workerId AND date BETWEEN date(:date, '-1 day') AND date(:date, '+1 day')
+       AND startAt < :endAt AND endAt > :startAt AND status <> 'cancelled' AND shifts.id <> :id`,
     shift,
   );
 }
 
-/** Lists the staff who are employed on the shift's date and have no leave or overlapping shift. */
-export function listUnoccupiedStaff(db, shift) {
-  return db.all(
-    `SELECT workerId, hourMask FROM memberships LEFT JOIN availability USING (workerId)
-     WHERE storeId = :storeId AND status = 'active'
-       AND :date BETWEEN startDate AND coalesce(endDate, :date)
-       AND workerId NOT IN (
-         SELECT workerId FROM confirmedLeave WHERE storeId = :storeId AND date = :date
-       )
-       AND NOT EXISTS (
-         SELECT 1 FROM shifts WHERE shifts.workerId = memberships.workerId AND ${OVERLAPS_SHIFT}
-       )`,
-    shift,
+/** True for a shift that covered a no-show, whose own shift is still in the schedule. */
+export function isNoShowCover(db, shiftId) {
+  const row = db.get(
+    `SELECT 1 FROM coverOffers JOIN shifts ON shifts.id = sourceShiftId
+     WHERE shiftId = ? AND status <> 'cancelled'`,
+    shiftId,
   );
+  return row !== undefined;
 }
 
 export function hasConfirmedLeave(db, { storeId, workerId, date }) {
@@ -100,14 +92,6 @@ export function listFrequentTimes(db, storeId, { from, to, limit }) {
      GROUP BY start, end, breakMin ORDER BY useCount DESC, start LIMIT :limit`,
     { storeId, from, to, limit },
   );
-}
-
-export function countWeekShifts(db, storeId, weekStart) {
-  return db.get(
-    `SELECT count(*) AS count FROM shifts
-     WHERE ${IN_STORE_WEEK} AND status <> 'cancelled'`,
-    { storeId, weekStart },
-  ).count;
 }
 
 export function insertShift(db, shift) {

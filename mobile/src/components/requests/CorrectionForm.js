@@ -1,0 +1,151 @@
+import {
+  getCorrectionDefaults,
+  listCorrectionSubjects,
+  resolveCorrectionInstants,
+  selectInitialSubject,
+  UNRECORDED_SUBJECT,
+} from '@dangbeon/rules/corrections.js';
+import { correctionFormInput } from '@dangbeon/rules/inputs/requests.js';
+import { toIsoInstant, toKoreanDate } from '@dangbeon/rules/time.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnDayRecords } from '../../api/requests';
+import { useFormats } from '../../utils/useFormats';
+import { useNow } from '../../utils/useNow';
+import { formatShiftTimes } from '../schedule/useShiftText';
+import { DateInput, Field, FormPage, NumberInput, Row, TimeInput, useSchemaForm } from '../ui';
+import { AllowanceChanges, AllowancePreview } from './AllowanceChanges';
+import { OptionList } from './OptionList';
+import { ReasonField } from './ReasonField';
+import { useCheckTimesText } from './RequestFacts';
+import { StoreField } from './StoreField';
+import { useFormDay } from './useFormDay';
+import { useSubmitRequest } from './useSubmitRequest';
+
+function SubjectSelect({ subjects, value, onChange }) {
+  const { t } = useTranslation();
+  const formatCheckTimes = useCheckTimesText();
+  const options = subjects.map(({ key, shift, record }) => ({
+    value: key,
+    title: shift
+      ? t('requests.correction.shift', { times: formatShiftTimes(shift) })
+      : t('requests.facts.unscheduled'),
+    detail: record?.checkIn
+      ? t('requests.correction.recorded', { times: formatCheckTimes(record) })
+      : t('requests.correction.unrecorded'),
+  }));
+  return (
+    <OptionList
+      label={t('requests.correction.subject')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+/** Loads the day's work, and fills the form's times whenever the selected subject changes. */
+function useCorrectionSubject(form, day, prefill) {
+  const now = useNow();
+  const [selectedKey, setSelectedKey] = useState(null);
+  const records = useOwnDayRecords(day.storeId, day.date).data?.items;
+  const subjects = day.shifts && records ? listCorrectionSubjects(day.shifts, records) : [];
+  const dayPrefill = day.date === prefill.date && day.storeId === prefill.storeId ? prefill : {};
+  const initialSubject = subjects.length > 0 ? selectInitialSubject(subjects, dayPrefill) : null;
+  const subject = subjects.find(({ key }) => key === selectedKey) ?? initialSubject;
+
+  const fillTimes = useEffectEvent(() => {
+    const times = getCorrectionDefaults(subject, dayPrefill, now);
+    form.reset({ ...form.getValues(), ...times }, { keepDirty: true, keepDirtyValues: true });
+  });
+  const subjectKey = subject?.key;
+  useEffect(() => {
+    if (subjectKey) fillTimes();
+  }, [subjectKey]);
+
+  return { subjects, subject, setSelectedKey };
+}
+
+export function CorrectionForm({ prefill, stores }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useNow();
+  const submitRequest = useSubmitRequest();
+  const form = useSchemaForm({
+    schema: correctionFormInput,
+    defaultValues: {
+      storeId: prefill.storeId,
+      date: prefill.date ?? toKoreanDate(now),
+      reason: '',
+      ...getCorrectionDefaults(UNRECORDED_SUBJECT, prefill, now),
+    },
+    onSubmit: submitCorrection,
+  });
+  const day = useFormDay(form);
+  const { subjects, subject, setSelectedKey } = useCorrectionSubject(form, day, prefill);
+
+  function submitCorrection({ storeId, breakMin, reason, ...times }) {
+    // If the day did not load, the server finds the shift by the times.
+    const { checkIn, checkOut } = resolveCorrectionInstants(subject ?? UNRECORDED_SUBJECT, times);
+    const payload = {
+      shiftId: subject?.shift?.id,
+      attendanceId: subject?.record?.id,
+      checkIn: toIsoInstant(checkIn),
+      checkOut: toIsoInstant(checkOut),
+      breakMin,
+      reason,
+    };
+    return submitRequest({ type: 'correction', storeId, payload });
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title={t('requests.type.correction')}
+      overline={stores.find(({ id }) => id === day.storeId)?.name}
+      submitLabel={t('requests.form.submit')}
+    >
+      <StoreField form={form} stores={stores} />
+      <Field
+        form={form}
+        name="date"
+        label={t('requests.form.date')}
+        hint={day.date && formats.day(day.date)}
+        input={DateInput}
+      />
+      {subject && (
+        <SubjectSelect subjects={subjects} value={subject.key} onChange={setSelectedKey} />
+      )}
+      <Row alignTop>
+        <Field
+          grow
+          form={form}
+          name="checkIn"
+          label={t('requests.correction.checkIn')}
+          input={TimeInput}
+        />
+        <Field
+          grow
+          form={form}
+          name="checkOut"
+          label={t('requests.correction.checkOut')}
+          hint={subject?.record?.checkOut ? undefined : t('requests.correction.checkOutHint')}
+          input={TimeInput}
+        />
+      </Row>
+      <Field
+        form={form}
+        name="breakMin"
+        label={t('schedule.sheet.break')}
+        input={NumberInput}
+        icon="cafe-outline"
+        unit={t('schedule.sheet.minuteUnit')}
+      />
+      <ReasonField form={form} suggestions={['forgot', 'checkFailed', 'stayedLonger']} />
+      {subject?.shift && (
+        <AllowancePreview type="correction" storeId={day.storeId} shiftId={subject.shift.id} />
+      )}
+      {subject && !subject.shift && <AllowanceChanges changes={[]} />}
+    </FormPage>
+  );
+}

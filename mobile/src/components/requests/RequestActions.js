@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCloseRequest, useConfirmRequest } from '../../api/requests';
+import { useMe } from '../../api/users';
+import { Button, ConfirmSheet, Row, useToast } from '../ui';
+
+/** @param {{ action: 'decline' | 'cancel' }} props */
+function CloseButton({ request, action }) {
+  const { t } = useTranslation();
+  const closeRequest = useCloseRequest(request, action);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const label = t(`requests.${action}.action`);
+  return (
+    <>
+      <Button grow variant="dangerTinted" label={label} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t(`requests.${action}.title`)}
+          message={t(`requests.${action}.body`)}
+          confirmLabel={label}
+          cancelLabel={t('common.back')}
+          onConfirm={closeRequest}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The buttons that the viewer has on a pending request, if any. */
+export function RequestActions({ request, onConfirmed }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const confirmRequest = useConfirmRequest(request);
+  const isSender = useMe().id === request.fromId;
+
+  async function confirmAndReport() {
+    const confirmed = await confirmRequest();
+    showToast(t(confirmed.turn ? 'requests.confirm.forwarded' : 'requests.confirm.done'));
+    onConfirmed?.(confirmed);
+  }
+
+  if (!isSender && !request.isMyTurn) return null;
+  return (
+    <Row>
+      <CloseButton request={request} action={isSender ? 'cancel' : 'decline'} />
+      {request.isMyTurn && (
+        <Button
+          grow
+          variant="success"
+          label={t(`requests.confirm.${request.turn}`)}
+          onPress={confirmAndReport}
+        />
+      )}
+    </Row>
+  );
+}

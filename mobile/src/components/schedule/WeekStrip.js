@@ -1,0 +1,118 @@
+import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
+import { getWeekStart, listWeekDates } from '@dangbeon/rules/time.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useFormats } from '../../utils/useFormats';
+import { useToday } from '../../utils/useNow';
+import { Text, Touchable } from '../ui';
+import { CALENDAR_PROPS, WEEK_STRIP_HEIGHT } from './calendarSettings';
+import { useShiftText } from './useShiftText';
+
+/** The calendar reports a week as soon as its edge shows, before the swipe has settled. */
+const SWIPE_SETTLE_MS = 300;
+
+/** Only the days of the current page have a `marking`; the others are off screen. */
+function StripDay({ date, marking, onPress }) {
+  const styles = useStyles();
+  const formats = useFormats();
+  const holiday = useShiftText().formatHoliday(date.dateString);
+  const isWorkday = marking?.minutes > 0;
+  const restColor = holiday ? 'bad' : 'neutral';
+  const textProps = { color: isWorkday ? 'onFill' : restColor, maxFontSizeMultiplier: 1.2 };
+  const face = (
+    <View style={[styles.day, holiday && styles.holiday, isWorkday && styles.workday]}>
+      <Text variant="micro" {...textProps}>
+        {formats.weekday(date.dateString)}
+      </Text>
+      <Text variant="amount" {...textProps}>
+        {date.day}
+      </Text>
+      {marking?.isToday && <View style={[styles.todayDot, isWorkday && styles.workdayDot]} />}
+    </View>
+  );
+  if (!marking) {
+    return (
+      <View aria-hidden style={styles.frame}>
+        {face}
+      </View>
+    );
+  }
+  const label = [formats.day(date.dateString), holiday, formats.duration(marking.minutes)];
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(date)}
+      style={styles.frame}
+    >
+      {face}
+    </Touchable>
+  );
+}
+
+function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
+  const today = useToday();
+  const [visibleDate, setVisibleDate] = useState(weekStart);
+  const settledWeekStart = getWeekStart(useDebouncedValue(visibleDate, SWIPE_SETTLE_MS));
+  const changeWeek = useEffectEvent(onChangeWeek);
+  useEffect(() => {
+    if (settledWeekStart !== weekStart) changeWeek(settledWeekStart);
+  }, [settledWeekStart, weekStart]);
+
+  const markings = listWeekDates(weekStart).map((date) => {
+    const minutes = sumShiftMinutes(shifts.filter((shift) => shift.date === date));
+    return [date, { minutes, isToday: date === today }];
+  });
+  return (
+    <CalendarProvider date={weekStart} onDateChanged={(date) => setVisibleDate(date)}>
+      <WeekCalendar
+        {...CALENDAR_PROPS}
+        hideDayNames
+        allowShadow={false}
+        calendarWidth={width}
+        markedDates={Object.fromEntries(markings)}
+        dayComponent={StripDay}
+        onDayPress={({ dateString }) => onSelectDate(dateString)}
+      />
+    </CalendarProvider>
+  );
+}
+
+/** The seven days with the working ones filled. A swipe changes the week. */
+export default function WeekStrip(props) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={useStyles().strip}
+    >
+      {/* The calendar builds its pages once, around its first date and for its first width. */}
+      {width > 0 && <WeekPager key={`${props.weekStart} ${width}`} width={width} {...props} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { height: WEEK_STRIP_HEIGHT, marginHorizontal: -SPACE.gutter },
+  frame: { alignSelf: 'stretch', paddingHorizontal: SPACE.xxs },
+  day: {
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.neutralFill,
+  },
+  holiday: { backgroundColor: colors.badFill },
+  workday: { backgroundColor: colors.actionSolid },
+  todayDot: {
+    position: 'absolute',
+    bottom: SPACE.xs,
+    width: 5,
+    height: 5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.action,
+  },
+  workdayDot: { backgroundColor: colors.onFill },
+}));

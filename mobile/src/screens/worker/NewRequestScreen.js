@@ -1,0 +1,45 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { CorrectionForm } from '../../components/requests/CorrectionForm';
+import { LeaveForm } from '../../components/requests/LeaveForm';
+import { RequestTypeList } from '../../components/requests/RequestTypeRow';
+import { SwapForm } from '../../components/requests/SwapForm';
+import { useRequestPrefill } from '../../components/requests/useRequestPrefill';
+import { Button, Page, Scroll, StateMessage } from '../../components/ui';
+import { QueryFallback } from '../../components/ui/QueryView';
+
+const FORM_BY_TYPE = { swap: SwapForm, correction: CorrectionForm, leave: LeaveForm };
+
+function NoStoreMessage() {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  return (
+    <StateMessage
+      icon="storefront-outline"
+      title={t('requests.noStore.title')}
+      message={t('requests.noStore.body')}
+    >
+      <Button icon="search" label={t('schedule.own.findStores')} onPress={() => linkTo('/find')} />
+    </StateMessage>
+  );
+}
+
+export function NewRequestScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { pendingQuery, prefill, stores } = useRequestPrefill(route.params);
+  if (prefill?.type && prefill.storeId) {
+    const RequestForm = FORM_BY_TYPE[prefill.type];
+    return <RequestForm prefill={prefill} stores={stores} />;
+  }
+  return (
+    <Page title={t('requests.new')}>
+      <Scroll>
+        {pendingQuery && <QueryFallback query={pendingQuery} />}
+        {prefill?.storeId && (
+          <RequestTypeList onSelect={(type) => navigation.setParams({ type })} />
+        )}
+        {prefill && !prefill.storeId && <NoStoreMessage />}
+      </Scroll>
+    </Page>
+  );
+}
