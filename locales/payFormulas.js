@@ -2,7 +2,7 @@
 import { MINUTES_PER_HOUR } from '@dangbeon/rules/time.js';
 
 /** A multiple of 3 minutes is an exact decimal number of hours; other counts stay in minutes. */
-export function describeHours(t, minutes) {
+function describeHours(t, minutes) {
   if (minutes % 3 !== 0) return t('pay.formulas.minutes', { minutes });
   return t('pay.formulas.hours', { hours: minutes / MINUTES_PER_HOUR });
 }

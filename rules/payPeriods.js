@@ -1,5 +1,5 @@
 import { INITIAL_TERMS_DATE } from './terms.js';
-import { addDays, addMonths } from './time.js';
+import { addDays, addMonths, DAYS_PER_WEEK, getWeekStart } from './time.js';
 
 /** @typedef {{ from: string, to: string, payDate: string }} PayPeriod Both ends are inclusive. */
 
@@ -32,4 +32,13 @@ export function getPayPeriod(storeTerms, date) {
     cycles.push({ from: runningPeriod.payDate, payday });
   }
   return findPeriod(cycles, date);
+}
+
+/** Lists the Monday–Sunday weeks that contain any of the dates `from` through `to`. */
+export function listOverlappingWeeks({ from, to }) {
+  const weeks = [];
+  for (let monday = getWeekStart(from); monday <= to; monday = addDays(monday, DAYS_PER_WEEK)) {
+    weeks.push({ from: monday, to: addDays(monday, DAYS_PER_WEEK - 1) });
+  }
+  return weeks;
 }

@@ -10,8 +10,7 @@ function isAscendingBy(key) {
   return (rows) => rows.every((row, index) => index === 0 || rows[index - 1][key] < row[key]);
 }
 
-const ratesRow = z.object({
-  effectiveFrom: z.iso.date(),
+const rateFields = {
   minimumWage: positiveInteger,
   pensionPercent: percent,
   healthPercent: percent,
@@ -20,7 +19,12 @@ const ratesRow = z.object({
   withholdingPercent: percent,
   benefitFloorPerHour: positiveInteger,
   benefitCeilingPerDay: positiveInteger,
-  unconfirmed: z.array(z.string()).default([]),
+};
+
+const ratesRow = z.object({
+  effectiveFrom: z.iso.date(),
+  ...rateFields,
+  unconfirmed: z.array(z.enum(Object.keys(rateFields))).default([]),
 });
 
 const benefitDaysRow = z.object({
@@ -37,6 +41,7 @@ const ratesFile = z.object({
   benefitDays: z
     .array(benefitDaysRow)
     .min(1)
+    .refine((rows) => rows[0]?.minInsuredYears === 0, 'minInsuredYears must start at 0')
     .refine(isAscendingBy('minInsuredYears'), 'minInsuredYears must ascend'),
 });
 

@@ -9,7 +9,7 @@ export default {
   store: 'Store',
   allStores: 'All stores',
   byStore: 'By store',
-  storeDetail: '{{from, monthDay}} – {{to, monthDay}} · paid {{payDate, monthDay}}',
+  storeDetail: '{{from, monthDay}} – {{to, monthDay}} · payday {{payDate, monthDay}}',
   storeCount_one: '{{count}} store',
   storeCount_other: '{{count}} stores',
   expectedNet: 'Expected net pay',
@@ -72,7 +72,7 @@ export default {
       attainable:
         '{{scheduledMinutes, duration}} scheduled, {{attendedCount}} of {{shiftCount}} attended. Attend the rest to earn it.',
       underHours:
-        '{{scheduledMinutes, duration}} scheduled, not counting breaks. The allowance needs 15 h.',
+        '{{scheduledMinutes, duration}} scheduled, not counting breaks. The allowance needs 15 hours.',
       absent: 'No check-in on {{dates}}. The allowance needs every shift attended.',
     },
     deferred: 'This week ends in the next period, so its allowance is paid then.',
@@ -90,6 +90,7 @@ export default {
   entries: {
     times: '{{startAt, time}}–{{endAt, time}}',
     break: 'break {{minutes, duration}}',
+    wage: '{{hourlyWage, won}}/h',
     open: 'Working',
     scheduled: 'Scheduled',
     flagged: 'Unconfirmed',
@@ -125,6 +126,7 @@ export default {
     base: '{{time}} × {{hourlyWage, won}}',
     premium: '{{time}} × {{hourlyWage, won}} × {{percent, number}}%',
     weeklyAllowance: '{{time}} ÷ 40 × 8 × {{hourlyWage, won}}',
+    equation: '{{formula}} =\u00A0{{amount, won}}',
     deduction: '{{basis, won}} × {{percent, number}}%',
   },
   holidays: {

@@ -84,6 +84,7 @@ export default {
   entries: {
     times: '{{startAt, time}}~{{endAt, time}}',
     break: '휴게 {{minutes, duration}}',
+    wage: '시급 {{hourlyWage, won}}',
     open: '근무 중',
     scheduled: '예정',
     flagged: '미확정',
@@ -119,6 +120,7 @@ export default {
     base: '{{time}} × {{hourlyWage, won}}',
     premium: '{{time}} × {{hourlyWage, won}} × {{percent, number}}%',
     weeklyAllowance: '{{time}} ÷ 40 × 8 × {{hourlyWage, won}}',
+    equation: '{{formula}} =\u00A0{{amount, won}}',
     deduction: '{{basis, won}} × {{percent, number}}%',
   },
   holidays: {

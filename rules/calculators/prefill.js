@@ -1,7 +1,8 @@
 /** Derives calculator inputs from records. An input that the records cannot give is null. */
 import { sumBy } from '../pay/money.js';
+import { listOverlappingWeeks } from '../payPeriods.js';
 import { resolveTerm } from '../terms.js';
-import { addDays, DAYS_PER_WEEK, getWeekStart } from '../time.js';
+import { addDays, DAYS_PER_WEEK } from '../time.js';
 import { convertMinutesToHours, WORKDAYS_PER_WEEK } from './hours.js';
 import {
   countDaysInclusive,
@@ -49,17 +50,29 @@ export function getRecordCoverage({ lastDay, recordsFrom, today }) {
 }
 
 /**
- * Averages the weeks that have a record. A week that `range` cuts short would lower the average, so
- * it counts only when there is no whole week.
- * @param {import('../pay/premiums.js').PayEntry[]} entries
+ * The 15-hour test is about agreed hours, so a shift counts as scheduled and lateness cannot fail it.
+ * Unscheduled work counts as worked.
  */
-export function getAverageWeeklyMinutes(entries, range) {
+function countAgreedMinutes(allowanceWeek, weekEntries) {
+  const unscheduledEntries = weekEntries.filter(({ work }) => work.shiftId === null);
+  return (allowanceWeek?.scheduledMinutes ?? 0) + sumBy(unscheduledEntries, 'minutes');
+}
+
+/**
+ * Averages the weeks of `statement` that have a record, or returns null without one. A week that its
+ * date range clips could lower the average, so it counts only when there is no whole week.
+ */
+export function getAverageWeeklyMinutes(statement) {
+  const { entries } = statement.breakdown.earned;
   const weeks = [];
-  for (let from = getWeekStart(range.from); from <= range.to; from = addDays(from, DAYS_PER_WEEK)) {
-    const to = addDays(from, DAYS_PER_WEEK - 1);
+  for (const { from, to } of listOverlappingWeeks(statement)) {
     const weekEntries = entries.filter(({ work }) => from <= work.date && work.date <= to);
-    const isWhole = range.from <= from && to <= range.to;
-    if (weekEntries.length > 0) weeks.push({ isWhole, minutes: sumBy(weekEntries, 'minutes') });
+    if (weekEntries.length === 0) continue;
+    const allowanceWeek = statement.weeks.find((week) => week.from === from);
+    weeks.push({
+      isWhole: statement.from <= from && to <= statement.to,
+      minutes: countAgreedMinutes(allowanceWeek, weekEntries),
+    });
   }
   if (weeks.length === 0) return null;
   const wholeWeeks = weeks.filter((week) => week.isWhole);

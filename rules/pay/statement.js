@@ -1,7 +1,8 @@
 /** Calculates one membership's itemised pay for a range of dates. */
+import { listOverlappingWeeks } from '../payPeriods.js';
 import { getRatesOn } from '../rates.js';
 import { resolveTerm } from '../terms.js';
-import { addDays, DAYS_PER_WEEK, getWeekStart } from '../time.js';
+import { addDays } from '../time.js';
 import { getLineAmounts, listPayLines } from './lines.js';
 import { listWeekEntries } from './premiums.js';
 import { listSegmentAmounts } from './segments.js';
@@ -19,10 +20,7 @@ import { listShiftOutcomes, listWork } from './work.js';
  * @param {{ period: { from: string, to: string }, storeTerms: object[], rates: object, now: number }} options
  */
 export function createStatementScope({ period: { from, to }, storeTerms, rates, now }) {
-  const weeks = [];
-  for (let monday = getWeekStart(from); monday <= to; monday = addDays(monday, DAYS_PER_WEEK)) {
-    weeks.push({ from: monday, to: addDays(monday, DAYS_PER_WEEK - 1) });
-  }
+  const weeks = listOverlappingWeeks({ from, to });
   // A record opened on the preceding Sunday can cover a touching shift on the first Monday.
   const sourceRange = { from: addDays(weeks[0].from, -1), to: weeks.at(-1).to };
   const ratesRow = getRatesOn(rates, to);
@@ -87,7 +85,7 @@ function summarizeUnconfirmedPay(entries) {
  * @param {object} source One membership's rows within `scope.sourceRange`.
  * @param {{ id: string, workerId: string, endDate: string | null }} source.membership
  * @param {object[]} source.membershipTerms
- * @param {object[]} source.shifts Published shifts in start order.
+ * @param {object[]} source.shifts Published shifts.
  * @param {object[]} source.records Open and closed records, each with its `flagCount`.
  */
 export function calculateStatement(scope, source) {
@@ -104,7 +102,10 @@ export function calculateStatement(scope, source) {
 
   const insurance = resolveTerm(membershipTerms, 'insurance', period.to);
   const earnedEntries = listPeriodEntries(scope, membershipTerms, earnedWork);
-  const expectedEntries = listPeriodEntries(scope, membershipTerms, expectedWork);
+  const hasWorkToCome = expectedWork.length > earnedWork.length;
+  const expectedEntries = hasWorkToCome
+    ? listPeriodEntries(scope, membershipTerms, expectedWork)
+    : earnedEntries;
   const earned = calculatePay(earnedEntries, earnedWeeks, { insurance, ratesRow });
   const expected = calculatePay(expectedEntries, expectedWeeks, { insurance, ratesRow });
 

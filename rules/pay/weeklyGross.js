@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, getWeekStart } from '../time.js';
+import { listOverlappingWeeks } from '../payPeriods.js';
 import { getLineAmounts, listPayLines } from './lines.js';
 import { isAllowanceExpected } from './weeklyAllowance.js';
 
@@ -29,21 +29,14 @@ function sumStatementsUntil(lastDate, statements) {
  * @returns {Array<{ from: string, to: string, earned: number, expected: number }>}
  */
 export function listWeeklyGross(period, statements) {
-  const weeks = [];
-  let previous = { earned: 0, expected: 0 };
-  let from = period.from;
-  while (from <= period.to) {
-    const sunday = addDays(getWeekStart(from), DAYS_PER_WEEK - 1);
-    const to = sunday < period.to ? sunday : period.to;
+  let previousSums = { earned: 0, expected: 0 };
+  return listOverlappingWeeks(period).map((week) => {
+    const from = week.from > period.from ? week.from : period.from;
+    const to = week.to < period.to ? week.to : period.to;
     const sums = sumStatementsUntil(to, statements);
-    weeks.push({
-      from,
-      to,
-      earned: sums.earned - previous.earned,
-      expected: sums.expected - previous.expected,
-    });
-    previous = sums;
-    from = addDays(to, 1);
-  }
-  return weeks;
+    const earned = sums.earned - previousSums.earned;
+    const expected = sums.expected - previousSums.expected;
+    previousSums = sums;
+    return { from, to, earned, expected };
+  });
 }

@@ -18,17 +18,22 @@
  * @property {'attended' | 'pending' | 'missed'} outcome
  */
 
+/** Compares dates first, because an edited record can start outside the date that it belongs to. */
+export function compareByStart(first, second) {
+  if (first.date === second.date) return first.startAt - second.startAt;
+  return first.date < second.date ? -1 : 1;
+}
+
 /**
  * An open record also covers the shifts that touch its own, which get their records at check-out.
  * They stay pending until then, even after their end.
- * @param {object[]} shifts In start order.
  * @param {Array<{ shiftId: string | null, checkOut: number | null }>} records Those with a check-in.
- * @returns {ShiftOutcome[]}
+ * @returns {ShiftOutcome[]} In start order.
  */
 export function listShiftOutcomes(shifts, records, now) {
   const recordsByShiftId = new Map(records.map((record) => [record.shiftId, record]));
   let coveredUntil = null;
-  return shifts.map((shift) => {
+  return [...shifts].sort(compareByStart).map((shift) => {
     const record = recordsByShiftId.get(shift.id);
     const isCovered = record ? record.checkOut === null : shift.startAt === coveredUntil;
     coveredUntil = isCovered ? shift.endAt : null;
@@ -67,12 +72,6 @@ function toScheduledWork({ id, date, startAt, endAt, breakMin }) {
     breakMin,
     isFlagged: false,
   };
-}
-
-/** Compares dates first, because an edited record can start outside the date that it belongs to. */
-export function compareByStart(first, second) {
-  if (first.date === second.date) return first.startAt - second.startAt;
-  return first.date < second.date ? -1 : 1;
 }
 
 /** @returns {Work[]} The records and the pending shifts, in start order. */

@@ -39,9 +39,9 @@ function loadWorkHistory(context, membership, date) {
   const history = { startDate, lastDay, hourlyWage, coverage };
   if (!coverage.recorded) return { ...history, recordedPay: null, weeklyMinutes: null };
 
-  const { earned, breakdown } = getMembershipStatement(context, membership, coverage.recorded);
-  const weeklyMinutes = getAverageWeeklyMinutes(breakdown.earned.entries, coverage.recorded);
-  return { ...history, recordedPay: earned.payable.gross, weeklyMinutes };
+  const statement = getMembershipStatement(context, membership, coverage.recorded);
+  const weeklyMinutes = getAverageWeeklyMinutes(statement);
+  return { ...history, recordedPay: statement.earned.payable.gross, weeklyMinutes };
 }
 
 function prefillSeverance(context, membership, { date }) {

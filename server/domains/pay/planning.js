@@ -1,7 +1,7 @@
 /** Pay figures for shifts and changes that are not final yet. */
 import { calculateWeekCost } from '@dangbeon/rules/pay/weekCost.js';
 import { assessWeeklyAllowance } from '@dangbeon/rules/pay/weeklyAllowance.js';
-import { compareByStart, listShiftOutcomes } from '@dangbeon/rules/pay/work.js';
+import { listShiftOutcomes } from '@dangbeon/rules/pay/work.js';
 import { resolveTerm } from '@dangbeon/rules/terms.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
 import { listMembershipTerms } from '../memberships/queries.js';
@@ -52,9 +52,9 @@ export function getWeeklyAllowance({ db, clock }, membership, weekStart) {
 export function previewWeeklyAllowance({ db, clock }, membership, weekStart, change) {
   const { removedShiftIds = [], addedShifts = [], attendedShiftIds = [] } = change;
   const { hourlyWage, shifts, records } = loadWeek(db, membership, weekStart);
-  const proposedShifts = [...shifts, ...addedShifts]
-    .filter((shift) => !removedShiftIds.includes(shift.id))
-    .sort(compareByStart);
+  const proposedShifts = [...shifts, ...addedShifts].filter(
+    (shift) => !removedShiftIds.includes(shift.id),
+  );
   const proposedOutcomes = listShiftOutcomes(proposedShifts, records, clock.now()).map(
     ({ shift, outcome }) => ({
       shift,

@@ -21,7 +21,13 @@ export function ResultHero({ run, caption }) {
         <Text variant="label" color="onFillMuted">
           {t(`calculators.results.${run.kind}`)}
         </Text>
-        <HeroAmount amount={run.result} />
+        {run.result === 0 && run.incompleteCount > 0 ? (
+          <Text variant="figure" color="onFill">
+            {t('calculators.staff.incomplete')}
+          </Text>
+        ) : (
+          <HeroAmount amount={run.result} />
+        )}
         {caption && <Text color="onFillMuted">{caption}</Text>}
       </Column>
       <Row gap="sm" wrap>

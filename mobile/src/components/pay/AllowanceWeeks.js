@@ -18,7 +18,7 @@ function AllowanceWeek({ week }) {
         <Text variant="title">{t('pay.dateRange', week)}</Text>
         <Pill tone={STATUS_TONES[week.status]} label={t(`pay.weeks.status.${week.status}`)} />
       </Row>
-      {isExpected && <Text>{`${formula} = ${formats.won(week.amount)}`}</Text>}
+      {isExpected && <Text>{t('pay.formulas.equation', { formula, amount: week.amount })}</Text>}
       <Text variant="caption" color="secondary">
         {t(`pay.weeks.reason.${week.status}`, { ...week, dates })}
       </Text>

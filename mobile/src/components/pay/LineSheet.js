@@ -7,25 +7,26 @@ import { ListRow, Notice, Pill, Row, RowGroup, Sheet, Text } from '../ui';
 import { AllowanceWeeks } from './AllowanceWeeks';
 import { LineRow } from './PayRows';
 
-function describeEntry(t, entry) {
+function describeEntry(t, entry, showsWage) {
   const holidayKey = getHolidayKey(entry.date);
   return [
     t('pay.entries.times', entry),
     entry.breakMin > 0 && t('pay.entries.break', { minutes: entry.breakMin }),
+    showsWage && t('pay.entries.wage', entry),
     holidayKey && t(`pay.holidays.${holidayKey}`),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function EntryRow({ lineKey, entry, onOpenRecord }) {
+function EntryRow({ lineKey, entry, showsWage, onOpenRecord }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const isToCome = entry.status !== 'closed';
   return (
     <ListRow
       title={formats.day(entry.date)}
-      detail={describeEntry(t, entry)}
+      detail={describeEntry(t, entry, showsWage)}
       trailing={<Text variant="amount">{formats.duration(countLineMinutes(lineKey, entry))}</Text>}
       onPress={entry.attendanceId ? () => onOpenRecord(entry.attendanceId) : undefined}
     >
@@ -43,6 +44,7 @@ function LineEntries({ lineKey, entries, onOpenRecord }) {
   const { t } = useTranslation();
   const lineEntries = entries.filter((entry) => countLineMinutes(lineKey, entry) > 0);
   if (lineEntries.length === 0) return <Notice tone="neutral" message={t('pay.entries.none')} />;
+  const hasSeveralWages = new Set(lineEntries.map((entry) => entry.hourlyWage)).size > 1;
   return (
     <RowGroup>
       {lineEntries.map((entry) => (
@@ -50,6 +52,7 @@ function LineEntries({ lineKey, entries, onOpenRecord }) {
           key={entry.attendanceId ?? entry.shiftId}
           lineKey={lineKey}
           entry={entry}
+          showsWage={hasSeveralWages}
           onOpenRecord={onOpenRecord}
         />
       ))}

@@ -43,10 +43,11 @@ export function LineAmountRow({ lineKey, amount, ...props }) {
 /** A PayLine with one formula for each wage and rate. */
 export function LineRow({ line: { key, amount, segments }, onPress }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const formulas = segments.map((segment) => {
     const formula = describeSegment(t, key, segment);
-    return segments.length > 1 ? `${formula} = ${formats.won(segment.amount)}` : formula;
+    return segments.length > 1
+      ? t('pay.formulas.equation', { formula, amount: segment.amount })
+      : formula;
   });
   return (
     <LineAmountRow
