@@ -34,18 +34,22 @@ export function isInKorea({ lat, lng }) {
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
+function listAngles(text) {
+  const sexagesimalAngles = [...text.matchAll(/(\d+)°\s*(\d+)['′’]\s*([\d.]+)/g)].map(
+    ([, degrees, minutes, seconds]) => Number(degrees) + minutes / 60 + seconds / 3600,
+  );
+  if (sexagesimalAngles.length > 0) return sexagesimalAngles;
+  return (text.match(/-?\d+\.\d+/g) ?? []).map(Number);
+}
+
 /**
- * Reads the first two decimal numbers of `text`, as in `37.5623, 126.9255` or a map's link. A Korean
- * longitude exceeds every latitude, so either order is accepted. Returns null for other text.
+ * Reads `37.5623, 126.9255`, a map's link, or `37°33'44.3"N 126°55'31.8"E`. A Korean longitude
+ * exceeds every latitude, so either order is accepted. Returns null for other text.
  */
 export function parseCoordinates(text) {
-  const numbers =
-    text
-      .normalize('NFKC')
-      .match(/-?\d+\.\d+/g)
-      ?.map(Number) ?? [];
-  if (numbers.length < 2) return null;
-  const [first, second] = numbers;
+  const angles = listAngles(text.normalize('NFKC'));
+  if (angles.length < 2) return null;
+  const [first, second] = angles;
   const [lat, lng] = Math.abs(first) > 90 ? [second, first] : [first, second];
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }

@@ -1,3 +1,6 @@
+import { resolveTerm } from './terms.js';
+import { addDays } from './time.js';
+
 /**
  * Lists the dated changes of `fields`, oldest first. A field's initial value has a null
  * `previousValue`, and a row that repeats the value in force is omitted.
@@ -18,4 +21,15 @@ export function listTermChanges(terms, fields) {
     }
   }
   return changes;
+}
+
+/**
+ * Lists the fields that `changes` sets back to their value of the day before `date`. That cancels the
+ * change on `date`, whose row must then not pin the old value against later edits of earlier days.
+ */
+export function listRevertedFields(terms, date, changes) {
+  const previousDate = addDays(date, -1);
+  return Object.keys(changes).filter(
+    (field) => changes[field] === resolveTerm(terms, field, previousDate),
+  );
 }

@@ -12,7 +12,6 @@ export default {
     age: 'Age {{age}}',
     invited: 'By invite',
     workedHere: 'Worked here until {{date, date}}',
-    noMessage: 'No message.',
     accept: 'Accept',
     reject: 'Reject',
     hireTitle: 'Hire {{name}}',
@@ -30,6 +29,8 @@ export default {
   },
   apply: {
     pageTitle: 'Store',
+    employed: 'You work at this store.',
+    offeredWage: 'Hourly wage offered',
     about: 'About the job',
     noDescription: 'The owner has not added a description.',
     location: 'Location',
@@ -45,6 +46,7 @@ export default {
   own: {
     title: 'My applications',
     withdraw: 'Withdraw',
+    keep: 'Keep it',
     withdrawTitle: 'Withdraw your application?',
     withdrawBody: '{{storeName}} can then no longer accept it. You can apply again later.',
     emptyTitle: 'No applications yet',
@@ -80,6 +82,7 @@ export default {
     code: 'Invite code',
     codeHint: 'Type the 8 characters that your owner sent, or paste their link.',
     submit: 'Ask to join',
+    nextStep: 'The owner then sets your wage and adds you to the staff.',
     ownerTitle: 'This invite is for workers',
     ownerBody: 'You are signed in as an owner. Send the link to your staff.',
   },

@@ -4,7 +4,6 @@ export default {
   useCurrentLocation: 'Use my current location',
   search: {
     placeholder: 'District, station or road address',
-    results: 'Matching places',
     partial: 'Nearest known part of the address',
     noResults: 'No place matches. Try a district, such as 마포구 or Mapo.',
   },
@@ -13,8 +12,11 @@ export default {
     title: 'Find Stores',
     searchLabel: 'Search an address',
     radius: 'Search radius',
-    nearPlace: 'Near {{label}}',
-    nearMe: 'Near your current location',
+    near: {
+      place: 'Near {{label}}',
+      device: 'Near your current location',
+      map: 'Near the point on the map',
+    },
     startTitle: 'Where do you want to work?',
     startBody: 'Search a district, station or address above.',
     emptyTitle: 'No stores are hiring here',

@@ -1,14 +1,14 @@
 export default {
   title: 'Staff',
   filter: 'Employment status',
-  current: 'Current',
+  current: 'Current ({{staffCount}})',
   former: 'Former',
   search: 'Search by name',
   hourlyWage: 'Hourly wage',
   wageUnit: 'KRW',
   wagePerHour: '{{wage, won}} an hour',
   underMinimum: 'Under minimum wage',
-  minimumWageWarning: 'This is under the {{year}} minimum wage of {{minimumWage, won}} an hour.',
+  minimumWageWarning: 'This wage is under the legal minimum of {{minimumWage, won}} an hour.',
   startDate: 'Start date',
   startDateHint:
     'For someone who already works here, enter their real first day. Severance counts from it.',

@@ -7,7 +7,6 @@ export default {
     age: '만 {{age}}세',
     invited: '초대로 신청',
     workedHere: '{{date, date}}까지 이 매장에서 근무',
-    noMessage: '남긴 메시지가 없어요.',
     accept: '수락',
     reject: '거절',
     hireTitle: '{{name}}님 채용',
@@ -22,6 +21,8 @@ export default {
   },
   apply: {
     pageTitle: '매장 정보',
+    employed: '근무 중인 매장이에요.',
+    offeredWage: '모집 시급',
     about: '근무 안내',
     noDescription: '사장님이 아직 소개를 쓰지 않았어요.',
     location: '위치',
@@ -37,6 +38,7 @@ export default {
   own: {
     title: '내 지원 내역',
     withdraw: '지원 취소',
+    keep: '그대로 두기',
     withdrawTitle: '지원을 취소할까요?',
     withdrawBody: '{{storeName}}에 보낸 지원서가 취소돼요. 나중에 다시 지원할 수 있어요.',
     emptyTitle: '아직 지원한 매장이 없어요',
@@ -69,6 +71,7 @@ export default {
     code: '초대 코드',
     codeHint: '사장님이 보낸 8자리 코드를 입력하거나 링크를 붙여 넣어 주세요.',
     submit: '합류 신청',
+    nextStep: '사장님이 시급을 정해 수락하면 직원으로 등록돼요.',
     ownerTitle: '직원용 초대예요',
     ownerBody: '지금은 사장님 계정이에요. 이 링크는 직원에게 보내 주세요.',
   },

@@ -4,7 +4,6 @@ export default {
   useCurrentLocation: '현재 위치 사용',
   search: {
     placeholder: '동네, 역, 도로명 주소',
-    results: '검색 결과',
     partial: '입력한 주소와 가장 가까운 지역',
     noResults: '검색 결과가 없어요. 마포구처럼 시·군·구 이름으로 찾아보세요.',
   },
@@ -13,8 +12,7 @@ export default {
     title: '매장 찾기',
     searchLabel: '주소 검색',
     radius: '검색 반경',
-    nearPlace: '{{label}} 주변',
-    nearMe: '현재 위치 주변',
+    near: { place: '{{label}} 주변', device: '현재 위치 주변', map: '지도에서 고른 위치 주변' },
     startTitle: '어디에서 일하고 싶나요?',
     startBody: '위에서 동네, 역 또는 주소를 검색해 보세요.',
     emptyTitle: '근처에 모집 중인 매장이 없어요',

@@ -1,14 +1,14 @@
 export default {
   title: '직원',
   filter: '재직 상태',
-  current: '재직',
+  current: '재직 {{staffCount}}명',
   former: '퇴사',
   search: '이름으로 검색',
   hourlyWage: '시급',
   wageUnit: '원',
   wagePerHour: '시급 {{wage, won}}',
   underMinimum: '최저임금 미달',
-  minimumWageWarning: '{{year}}년 최저시급 {{minimumWage, won}}보다 낮아요.',
+  minimumWageWarning: '최저시급 {{minimumWage, won}}보다 낮은 시급이에요.',
   startDate: '입사일',
   startDateHint:
     '이미 일하고 있는 직원은 실제 첫 근무일을 입력해 주세요. 퇴직금은 이 날부터 계산해요.',

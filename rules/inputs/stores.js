@@ -27,6 +27,8 @@ export const STORE_CATEGORIES = [
   'other',
 ];
 
+export const DEFAULT_RADIUS_M = 100;
+
 const MAX_BSSID_COUNT = 20;
 
 const storeFields = {

@@ -17,9 +17,6 @@ CREATE TABLE stores (
   archivedAt INTEGER
 ) STRICT;
 CREATE INDEX storesByOwner ON stores (ownerId);
--- Covers the nearby search, which ranks stores without reading their rows.
-CREATE INDEX openStoresByPosition ON stores (lat, lng, category, ownerId, id)
-WHERE openToApply = 1 AND archivedAt IS NULL;
 
 -- The one definition of a store that searches show and that takes applications.
 CREATE VIEW openStores AS

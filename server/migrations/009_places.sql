@@ -47,3 +47,11 @@ BEGIN
   INSERT INTO storeSearch (storeId, words)
   SELECT new.id, new.address || ' ' || new.name WHERE new.openToApply AND new.archivedAt IS NULL;
 END;
+
+-- Both cover the nearby search. It seeks a range of longitudes in each band of 0.01° latitude.
+CREATE INDEX openStoresByPosition
+ON stores (floor(lat * 100), lng, lat, id, ownerId, openToApply, archivedAt)
+WHERE openToApply = 1 AND archivedAt IS NULL;
+CREATE INDEX openStoresByCategory
+ON stores (category, floor(lat * 100), lng, lat, id, ownerId, openToApply, archivedAt)
+WHERE openToApply = 1 AND archivedAt IS NULL;

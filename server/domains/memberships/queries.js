@@ -77,3 +77,12 @@ export function upsertMembershipTerms(
     { membershipId, effectiveFrom, hourlyWage, insurance },
   );
 }
+
+/** @param {'hourlyWage' | 'insurance'} column */
+export function clearMembershipTerm(db, membershipId, effectiveFrom, column) {
+  db.run(
+    `UPDATE membershipTerms SET ${column} = NULL WHERE membershipId = ? AND effectiveFrom = ?`,
+    membershipId,
+    effectiveFrom,
+  );
+}

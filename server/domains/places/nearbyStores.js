@@ -17,10 +17,7 @@ function listNearestStores(db, filter, maxRadiusM) {
 }
 
 /** Returns a page of open stores in their public view, nearest first. */
-export function searchNearbyStores(
-  db,
-  { lat, lng, radiusKm, category = null, cursor: offset = 0 },
-) {
+export function searchNearbyStores(db, { lat, lng, radiusKm, category, cursor: offset = 0 }) {
   const rows = listNearestStores(db, { lat, lng, category, offset }, radiusKm * 1000);
   const stores = rows.map(({ id, distanceM }) => ({
     ...toPublicStoreView(findStore(db, id)),

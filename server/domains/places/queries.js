@@ -77,6 +77,13 @@ export function listMatchingOpenStores(db, expression, limit) {
   );
 }
 
+/** Lists the values of `floor(lat * 100)`, by which the position indexes are ordered. */
+function listLatitudeBands({ south, north }) {
+  const firstBand = Math.floor(south * 100);
+  const bandCount = Math.floor(north * 100) - firstBand + 1;
+  return Array.from({ length: bandCount }, (_, index) => firstBand + index);
+}
+
 /**
  * Returns `{ id, distanceM }` of open stores, nearest first.
  * @param {object} params `lat`, `lng`, `radiusM` and its bounding box, `category`, `limit`, `offset`.
@@ -87,9 +94,10 @@ export function listOpenStoreDistances(db, params) {
               pow(lat - :lat, 2) + pow((lng - :lng) * cos(radians((lat + :lat) / 2)), 2)
             ) AS distanceM
      FROM openStores
-     WHERE lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east
-       AND (:category IS NULL OR category = :category) AND distanceM <= :radiusM
+     WHERE floor(lat * 100) IN (SELECT value FROM json_each(:bands))
+       AND lng BETWEEN :west AND :east AND lat BETWEEN :south AND :north
+       AND distanceM <= :radiusM ${params.category ? 'AND category = :category' : ''}
      ORDER BY distanceM, id LIMIT :limit OFFSET :offset`,
-    params,
+    { ...params, bands: JSON.stringify(listLatitudeBands(params)) },
   );
 }

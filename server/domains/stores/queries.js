@@ -78,3 +78,12 @@ export function upsertStoreTerms(db, { storeId, effectiveFrom, payday, fivePlus 
     { storeId, effectiveFrom, payday, fivePlus: fivePlus === null ? null : Number(fivePlus) },
   );
 }
+
+/** @param {'payday' | 'fivePlus'} column */
+export function clearStoreTerm(db, storeId, effectiveFrom, column) {
+  db.run(
+    `UPDATE storeTerms SET ${column} = NULL WHERE storeId = ? AND effectiveFrom = ?`,
+    storeId,
+    effectiveFrom,
+  );
+}

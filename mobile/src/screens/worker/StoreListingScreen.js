@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from '../../api/stores';
+import { ApplicationFooter } from '../../components/hiring/ApplicationFooter';
+import { ApplySheet } from '../../components/hiring/ApplySheet';
+import { ListingHero } from '../../components/hiring/ListingHero';
+import { StoreMap } from '../../components/map/StoreMap';
+import { MinimumWageNotice } from '../../components/staff/TermFields';
+import {
+  Button,
+  Card,
+  HeroFigures,
+  Notice,
+  Page,
+  Scroll,
+  Section,
+  Text,
+} from '../../components/ui';
+import { QueryPage } from '../../components/ui/QueryPage';
+import { useFormats } from '../../utils/useFormats';
+
+const NEIGHBOURHOOD_RADIUS_M = 300;
+
+function StoreListing({ store }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [isApplying, setIsApplying] = useState(false);
+  const footer = (
+    <ApplicationFooter storeId={store.id}>
+      {store.openToApply ? (
+        <Button large label={t('hiring.apply.submit')} onPress={() => setIsApplying(true)} />
+      ) : (
+        <Notice tone="neutral" message={t('hiring.errors.closedToApplicants')} />
+      )}
+    </ApplicationFooter>
+  );
+  return (
+    <Page title={t('hiring.apply.pageTitle')} footer={footer}>
+      <Scroll>
+        <ListingHero store={store}>
+          <HeroFigures
+            figures={[
+              { label: t('hiring.apply.offeredWage'), value: formats.won(store.defaultWage) },
+            ]}
+          />
+        </ListingHero>
+        <MinimumWageNotice wage={store.defaultWage} />
+        <Section title={t('hiring.apply.about')}>
+          <Card>
+            <Text selectable color={store.description ? 'text' : 'secondary'}>
+              {store.description || t('hiring.apply.noDescription')}
+            </Text>
+          </Card>
+        </Section>
+        <Section title={t('hiring.apply.location')}>
+          <StoreMap center={store} viewRadiusM={NEIGHBOURHOOD_RADIUS_M} />
+        </Section>
+      </Scroll>
+      {isApplying && <ApplySheet store={store} onClose={() => setIsApplying(false)} />}
+    </Page>
+  );
+}
+
+export function StoreListingScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <QueryPage query={useStore(route.params.storeId)} title={t('hiring.apply.pageTitle')}>
+      {(store) => <StoreListing store={store} />}
+    </QueryPage>
+  );
+}
