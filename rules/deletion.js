@@ -7,3 +7,11 @@ export const DELETION_GRACE_PERIOD_MS = 30 * DAY_MS;
 export function getErasureInstant(deletionRequestedAt) {
   return deletionRequestedAt === null ? null : deletionRequestedAt + DELETION_GRACE_PERIOD_MS;
 }
+
+export function isDueForErasure({ deletionRequestedAt, erasedAt }, now) {
+  return (
+    deletionRequestedAt !== null &&
+    erasedAt === null &&
+    getErasureInstant(deletionRequestedAt) <= now
+  );
+}

@@ -17,7 +17,7 @@ CREATE TABLE users (
 CREATE INDEX usersAwaitingErasure ON users (deletionRequestedAt)
 WHERE deletionRequestedAt IS NOT NULL AND erasedAt IS NULL;
 
--- A row exists from a user's erasure until the checkpoint that removes their old pages from the WAL.
+-- A row exists from a user's erasure until the database files no longer hold their old bytes.
 CREATE TABLE pendingPurges (
   userId TEXT PRIMARY KEY REFERENCES users (id)
 ) STRICT, WITHOUT ROWID;

@@ -1,1 +1,4 @@
-export const jobs = [];
+import { eraseDueAccounts } from './erasure.js';
+import { purgeErasedBytes } from './purge.js';
+
+export const jobs = [eraseDueAccounts, purgeErasedBytes];

@@ -19,3 +19,40 @@ export function listActiveStaff(db, ownerId) {
     ownerId,
   );
 }
+
+export function listUserIdsDueForErasure(db, requestedUntil) {
+  return db
+    .all(
+      `SELECT id FROM users WHERE deletionRequestedAt <= ? AND erasedAt IS NULL
+       ORDER BY deletionRequestedAt`,
+      requestedUntil,
+    )
+    .map((row) => row.id);
+}
+
+export function insertPendingPurge(db, userId) {
+  db.run('INSERT INTO pendingPurges (userId) VALUES (?)', userId);
+}
+
+export function hasPendingPurge(db) {
+  return db.get('SELECT 1 FROM pendingPurges') !== undefined;
+}
+
+export function deletePendingPurges(db) {
+  db.run('DELETE FROM pendingPurges');
+}
+
+export function getDatabaseBytes(db) {
+  return db.get('SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size')
+    .bytes;
+}
+
+/** Lists the active memberships that the user holds, or that their stores have. */
+export function listActiveMemberships(db, userId) {
+  return db.all(
+    `SELECT * FROM memberships
+     WHERE status = 'active'
+       AND (workerId = :userId OR storeId IN (SELECT id FROM stores WHERE ownerId = :userId))`,
+    { userId },
+  );
+}

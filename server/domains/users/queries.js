@@ -45,3 +45,14 @@ export function updateDeletionRequest(db, userId, deletionRequestedAt) {
     userId,
   );
 }
+
+/** The row stays for the records that refer to it, with `name` as its label. */
+export function anonymizeUser(db, userId, { name, erasedAt }) {
+  db.run(
+    `UPDATE users SET email = NULL, name = ?, birthDate = NULL, pushToken = NULL, erasedAt = ?
+     WHERE id = ?`,
+    name,
+    erasedAt,
+    userId,
+  );
+}
