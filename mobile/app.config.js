@@ -92,6 +92,8 @@ module.exports = {
     },
     // A cloud backup would keep cached pay and messages after sign-out or erasure.
     allowBackup: false,
+    // Without it, Android 12 and later can delay a shift reminder. The plugins declare the rest.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template declares these. The system photo picker needs no storage permission.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -106,7 +106,7 @@ export default {
       },
       camera: {
         title: 'Camera',
-        body: 'Reads the store’s QR code. The picture is neither saved nor sent.',
+        body: 'Reads the store’s QR code without keeping the picture, and takes a photo for your profile or a chat when you ask.',
       },
       photos: {
         title: 'Photos',

@@ -100,7 +100,7 @@ export default {
       },
       camera: {
         title: '카메라',
-        body: '매장의 QR 코드를 읽어요. 화면은 저장하거나 전송하지 않아요.',
+        body: '매장의 QR 코드를 읽고, 프로필이나 대화에 쓸 사진을 찍어요. QR을 읽는 화면은 저장하지 않아요.',
       },
       photos: {
         title: '사진',

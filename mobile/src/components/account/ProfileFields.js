@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { ProfilePhotoPicker } from '../photos/ProfilePhotoPicker';
 import { DateInput, Field } from '../ui';
 
 export function ProfileFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
+      <ProfilePhotoPicker />
       <Field
         form={form}
         name="name"

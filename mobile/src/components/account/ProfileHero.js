@@ -12,15 +12,15 @@ export function ProfileHero() {
       <Row gap="lg">
         <Avatar name={me.name} photoUrl={me.photoUrl} size={64} />
         <Column gap="xs" grow>
-          <Row gap="sm" wrap>
-            <Text variant="header" color="onFill">
-              {me.name}
-            </Text>
-            <Pill tone="glass" label={t(`common.role.${me.role}`)} />
-          </Row>
+          <Text variant="header" color="onFill">
+            {me.name}
+          </Text>
           <Text color="onFillMuted" numberOfLines={1}>
             {me.email}
           </Text>
+          <Row>
+            <Pill tone="glass" label={t(`common.role.${me.role}`)} />
+          </Row>
         </Column>
       </Row>
       <Button
