@@ -6,6 +6,7 @@ const FRAME = {
   glass: 'rgba(255, 255, 255, 0.14)',
   heroStrip: 'rgba(2, 8, 23, 0.35)',
   scrim: 'rgba(15, 23, 42, 0.45)',
+  cameraScrim: 'rgba(2, 8, 23, 0.65)',
   goodSolid: '#15803D',
   badSolid: '#DC2626',
   black: '#000000',

@@ -10,7 +10,14 @@ export const RADIUS = {
   round: 999,
 };
 
-export const SIZE = { touch: 44, field: 48, largeButton: 54, column: 520, wideColumn: 1100 };
+export const SIZE = {
+  touch: 44,
+  field: 48,
+  largeButton: 54,
+  checkButton: 60,
+  column: 520,
+  wideColumn: 1100,
+};
 
 export const SHADOW = {
   card: '0 4px 12px rgba(15, 23, 42, 0.05)',

@@ -19,6 +19,7 @@ import { createContext, use } from 'react';
  * @property {import('./network').WifiService} wifi
  * @property {import('./network').ConnectionService} connection
  * @property {import('./pushGateway').PushGateway} push
+ * @property {typeof import('./geofence').geofence | null} geofence Null in a browser.
  */
 
 export const ServicesContext = createContext(null);

@@ -4,9 +4,12 @@ import { useEditProfile, useMeQuery } from '../api/users';
 import { AuthPage } from '../components/auth/AuthPage';
 import { QueryFallback } from '../components/ui/QueryView';
 import { WelcomeScreen } from '../screens/common/WelcomeScreen';
+import { StoreDisplayScreen } from '../screens/owner/StoreDisplayScreen';
+import { CheckQueueProvider } from '../store/CheckQueueProvider';
 import { useIsOnline } from '../store/connectivity';
 import { useLanguage } from '../store/LanguageProvider';
 import { LiveProvider } from '../store/LiveProvider';
+import { useSession } from '../store/SessionProvider';
 import { RoleNavigator } from './RoleNavigator';
 
 /** The server writes pushes in the language of the device that was opened last. */
@@ -24,7 +27,7 @@ function useLanguageSync(me) {
   }, [canSync, language]);
 }
 
-export default function SignedInApp() {
+function UserApp() {
   const meQuery = useMeQuery();
   const me = meQuery.data;
   useLanguageSync(me);
@@ -39,7 +42,14 @@ export default function SignedInApp() {
   if (me.role === null || me.name === null) return <WelcomeScreen />;
   return (
     <LiveProvider>
-      <RoleNavigator key={me.role} role={me.role} />
+      <CheckQueueProvider>
+        <RoleNavigator key={me.role} role={me.role} />
+      </CheckQueueProvider>
     </LiveProvider>
   );
+}
+
+export default function SignedInApp() {
+  const { displayStore } = useSession().credentials;
+  return displayStore ? <StoreDisplayScreen store={displayStore} /> : <UserApp />;
 }

@@ -1,9 +1,9 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CheckButton } from '../components/checks/CheckButton';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
-import { createThemedStyles, RADIUS, SHADOW, SIZE, SPACE } from '../constants/theme';
+import { createThemedStyles, RADIUS, SIZE, SPACE } from '../constants/theme';
 
 function useNoBadgeCount() {
   return 0;
@@ -43,10 +43,8 @@ function TabButton({ tab, isActive, onPress }) {
 }
 
 export function TabBar({ state, navigation, routes, hasCheckButton }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const linkTo = useLinkTo();
   const buttons = routes.map(({ name, tab }, index) => (
     <TabButton
       key={name}
@@ -64,15 +62,7 @@ export function TabBar({ state, navigation, routes, hasCheckButton }) {
         {hasCheckButton && <View style={styles.checkGap} />}
         {buttons.slice(middleIndex)}
       </View>
-      {hasCheckButton && (
-        <Touchable
-          aria-label={t('common.tabs.check')}
-          onPress={() => linkTo('/check')}
-          style={styles.checkButton}
-        >
-          <Icon name="finger-print" size={28} color="onFill" />
-        </Touchable>
-      )}
+      {hasCheckButton && <CheckButton />}
     </View>
   );
 }
@@ -92,19 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
   dot: { width: 4, height: 4, borderRadius: RADIUS.round },
   activeDot: { backgroundColor: colors.onFill },
   badge: { position: 'absolute', top: SPACE.xxs, left: '55%' },
-  checkGap: { width: 60 },
-  checkButton: {
-    position: 'absolute',
-    top: -14,
-    alignSelf: 'center',
-    width: 60,
-    height: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-    borderWidth: 4,
-    borderColor: colors.white,
-    backgroundColor: colors.goodSolid,
-    boxShadow: SHADOW.raised,
-  },
+  checkGap: { width: SIZE.checkButton },
 }));

@@ -1,15 +1,7 @@
-import { StoreListScreen } from '../../screens/common/StoreListScreen';
 import { OwnerHomeScreen } from '../../screens/owner/OwnerHomeScreen';
 import { StoreDashboardScreen } from '../../screens/owner/StoreDashboardScreen';
 
 export const routes = [
-  {
-    name: 'Home',
-    path: '',
-    component: StoreListScreen,
-    role: 'worker',
-    tab: { icon: 'home', labelKey: 'common.tabs.home' },
-  },
   {
     name: 'Home',
     path: '',

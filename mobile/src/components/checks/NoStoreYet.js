@@ -1,0 +1,25 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, StateMessage } from '../ui';
+
+export function NoStoreYet() {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  return (
+    <StateMessage
+      icon="storefront-outline"
+      title={t('checks.noStore.title')}
+      message={t('checks.noStore.body')}
+    >
+      <Column gap="sm">
+        <Button icon="search" label={t('checks.home.find')} onPress={() => linkTo('/find')} />
+        <Button variant="tinted" label={t('hiring.join.title')} onPress={() => linkTo('/join')} />
+        <Button
+          variant="plain"
+          label={t('hiring.own.title')}
+          onPress={() => linkTo('/applications')}
+        />
+      </Column>
+    </StateMessage>
+  );
+}

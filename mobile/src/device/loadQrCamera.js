@@ -1,0 +1,3 @@
+export function loadQrCamera() {
+  return import('./QrCamera');
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createDisplay } from '../../api/displays';
+import { useStore } from '../../api/stores';
+import { DisplayList } from '../../components/display/DisplayList';
+import { RotatingQrCode } from '../../components/display/RotatingQrCode';
+import { Button, ConfirmSheet, Notice, Page, Scroll } from '../../components/ui';
+import { useSession } from '../../store/SessionProvider';
+
+export function QrDisplayScreen({ route }) {
+  const { t } = useTranslation();
+  const { storeId } = route.params;
+  const store = useStore(storeId).data;
+  const { becomeDisplay } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function switchToDisplay() {
+    const { token, storeName } = await createDisplay(storeId);
+    await becomeDisplay(token, { id: storeId, name: storeName });
+  }
+
+  return (
+    <Page wide title={t('checks.display.title')} overline={store?.name}>
+      <Scroll>
+        {store?.methods?.includes('qr') === false && (
+          <Notice tone="warning" message={t('checks.display.methodOff')} />
+        )}
+        <RotatingQrCode storeId={storeId} />
+        <Button
+          icon="tablet-portrait-outline"
+          label={t('checks.display.useThisDevice')}
+          onPress={() => setIsConfirming(true)}
+        />
+        <DisplayList storeId={storeId} />
+      </Scroll>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('checks.display.confirmTitle')}
+          message={t('checks.display.confirmBody')}
+          confirmLabel={t('checks.display.confirm')}
+          onConfirm={switchToDisplay}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useDutyQuery } from '../../api/checks';
+import { NoStoreYet } from '../../components/checks/NoStoreYet';
+import { TodayDuties } from '../../components/checks/TodayDuties';
+import { PendingChecks, RefusedChecks } from '../../components/checks/UnsentChecks';
+import { UpcomingShifts } from '../../components/checks/UpcomingShifts';
+import { OwnerHero } from '../../components/dashboard/OwnerHero';
+import { WorkerShortcuts } from '../../components/home/WorkerShortcuts';
+import { ExpectedPayCard } from '../../components/pay/ExpectedPayCard';
+import { Page, QueryView, Scroll } from '../../components/ui';
+
+function DutyOverview({ duty }) {
+  if (duty.stores.length === 0) return <NoStoreYet />;
+  return (
+    <>
+      <TodayDuties />
+      <PendingChecks />
+      <ExpectedPayCard />
+      <UpcomingShifts shifts={duty.shifts} />
+      <WorkerShortcuts />
+    </>
+  );
+}
+
+export function WorkerHomeScreen() {
+  const { t } = useTranslation();
+  const dutyQuery = useDutyQuery();
+  return (
+    <Page title={t('common.tabs.home')} overline={t('common.appName')}>
+      <Scroll>
+        <OwnerHero storeCount={dutyQuery.data?.stores.length} />
+        <RefusedChecks />
+        <QueryView query={dutyQuery}>{(duty) => <DutyOverview duty={duty} />}</QueryView>
+      </Scroll>
+    </Page>
+  );
+}

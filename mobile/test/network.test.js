@@ -1,0 +1,21 @@
+import { configure, fetch as fetchNetworkState } from '@react-native-community/netinfo';
+import { readBssid } from '../src/device/bssid';
+import { createNetworkServices } from '../src/device/network';
+
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn() }));
+
+test('reachability is checked against the app’s own server', () => {
+  createNetworkServices('https://dangbeon.example');
+  expect(configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://dangbeon.example/health' }),
+  );
+});
+
+test.each([
+  ['A9: iOS omits leading zeros', { bssid: '1e:2f:3a:4:b:c0' }, '1e:2f:3a:04:0b:c0'],
+  ['A10: Android withholds it', { bssid: '02:00:00:00:00:00' }, null],
+  ['there is no connection', null, null],
+])('the BSSID is read when %s', async (_, details, expected) => {
+  fetchNetworkState.mockResolvedValue({ details });
+  expect(await readBssid(createNetworkServices('https://dangbeon.example').wifi)).toBe(expected);
+});
