@@ -1,5 +1,5 @@
 /** Payslip text that the app, the PDF and the mail share. */
-import { getPayLine, PREMIUM_LINE_KEYS } from '@dangbeon/rules/payroll.js';
+import { getPayLine } from '@dangbeon/rules/payroll.js';
 
 export function describeAdjustment(t, { kind, name }) {
   const kindLabel = t(`payroll.kinds.${kind}`);
@@ -7,21 +7,21 @@ export function describeAdjustment(t, { kind, name }) {
   return { label: name, formula: t('payroll.payslip.namedAdjustment', { kind: kindLabel }) };
 }
 
-/** @returns {Array<Array<{ label: string, value: string }>>} Two rows of three figures. */
+/** @returns {Array<Array<{ label: string, value: string }>>} Three rows of two figures. */
 export function listWorkFigureRows(t, formats, statement) {
-  const { dayCount, minutes, hourlyWage } = statement;
+  function toHoursFigure(lineKey) {
+    const { minutes } = getPayLine(statement, lineKey);
+    return { label: t(`payroll.hours.${lineKey}`), value: formats.duration(minutes) };
+  }
+
+  const wage = { label: t('payroll.fields.hourlyWage'), value: formats.won(statement.hourlyWage) };
+  const days = {
+    label: t('payroll.fields.dayCount'),
+    value: t('payroll.payslip.dayCount', { count: statement.dayCount }),
+  };
   return [
-    [
-      {
-        label: t('payroll.fields.dayCount'),
-        value: t('payroll.payslip.dayCount', { count: dayCount }),
-      },
-      { label: t('payroll.hours.base'), value: formats.duration(minutes) },
-      { label: t('payroll.fields.hourlyWage'), value: formats.won(hourlyWage) },
-    ],
-    PREMIUM_LINE_KEYS.map((key) => ({
-      label: t(`payroll.hours.${key}`),
-      value: formats.duration(getPayLine(statement, key).minutes),
-    })),
+    [days, toHoursFigure('overtime')],
+    [toHoursFigure('base'), toHoursFigure('night')],
+    [wage, toHoursFigure('holiday')],
   ];
 }

@@ -7,8 +7,12 @@ export const EARNING_KINDS = ['bonus', 'paidLeave', 'otherPay'];
 /** Adjustments that are subtracted after the calculated deductions. */
 export const DEDUCTION_KINDS = ['advance', 'incomeTax', 'otherDeduction'];
 
+export const ADJUSTMENT_KINDS = [...EARNING_KINDS, ...DEDUCTION_KINDS];
+
 /** A payslip must state the hours of these lines. */
 export const PREMIUM_LINE_KEYS = ['overtime', 'night', 'holiday'];
+
+export const LINE_KEYS = ['base', 'weeklyAllowance', ...PREMIUM_LINE_KEYS];
 
 /** @typedef {{ id: string, kind: string, name: string | null, amount: number }} Adjustment */
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEDUCTION_KINDS, EARNING_KINDS } from '../payroll.js';
+import { ADJUSTMENT_KINDS } from '../payroll.js';
 import {
   dateField,
   defineInteger,
@@ -23,7 +23,7 @@ export const reopeningInput = z.object({ date: dateField, reason: reasonField })
 
 export const adjustmentInput = z.object({
   date: dateField,
-  kind: z.enum([...EARNING_KINDS, ...DEDUCTION_KINDS]),
+  kind: z.enum(ADJUSTMENT_KINDS),
   name: makeClearable(nameField),
   amount: defineInteger({ min: 1, max: MAX_ADJUSTMENT_AMOUNT }),
 });

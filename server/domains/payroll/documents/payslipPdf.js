@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { formatsByLanguage, getTranslator } from '@dangbeon/locales';
 import { listWorkFigureRows } from '@dangbeon/locales/payslipText.js';
@@ -6,106 +5,65 @@ import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { COLORS } from './colors.js';
 import { buildFileName } from './fileName.js';
 import { listPayslipTables } from './payslipTables.js';
+import { BOLD_FONT, drawTable, REGULAR_FONT } from './pdfTable.js';
 
-const { resolve: resolveModule } = createRequire(import.meta.url);
-
-// pdfkit's built-in fonts give Hangul zero width and report no error.
-const FONT_PACKAGE = '@expo-google-fonts/noto-sans-kr';
-const REGULAR_FONT = resolveModule(`${FONT_PACKAGE}/400Regular/NotoSansKR_400Regular.ttf`);
-const BOLD_FONT = resolveModule(`${FONT_PACKAGE}/700Bold/NotoSansKR_700Bold.ttf`);
-
-const BODY_FONT_SIZE = 9.5;
-const RIGHT = { x: 'right', y: 'center' };
-
-const CELL_STYLE = {
-  border: [0.5, 0, 0.5, 0],
-  borderColor: COLORS.border,
-  padding: [4, 8],
-  textColor: COLORS.text,
-  align: { x: 'left', y: 'center' },
-};
-
-function createLabelCell(text, style) {
-  return { text, backgroundColor: COLORS.mutedFill, textColor: COLORS.secondary, ...style };
-}
-
-function drawTable(pdf, columnStyles, data) {
-  pdf.font(REGULAR_FONT, BODY_FONT_SIZE).table({ defaultStyle: CELL_STYLE, columnStyles, data });
-  pdf.moveDown();
-}
+const LABEL_CELL = { fill: COLORS.mutedFill, color: COLORS.secondary };
+const HEADER_CELL = { ...LABEL_CELL, font: BOLD_FONT };
+const TOTAL_CELL = { fill: COLORS.tint, color: COLORS.navy, font: BOLD_FONT };
+const NET_CELL = { fill: COLORS.navy, color: COLORS.onFill, font: BOLD_FONT, verticalPadding: 8 };
 
 function drawTitle({ pdf, t }, { storeName, withdrawnAt }) {
   pdf.font(BOLD_FONT, 10).fillColor(COLORS.secondary).text(storeName);
   pdf.fontSize(24).fillColor(COLORS.navy).text(t('payroll.payslip.title')).moveDown(0.3);
   if (withdrawnAt === null) return;
   const text = t('payroll.payslip.withdrawnNotice', { date: toKoreanDate(withdrawnAt) });
-  const notice = { text, border: 0, backgroundColor: COLORS.badFill, textColor: COLORS.bad };
-  drawTable(pdf, ['*'], [[notice]]);
+  drawTable(pdf, [100], [[{ text, fill: COLORS.badFill, color: COLORS.bad }]]);
+}
+
+/** @param {Array<Array<{ label: string, value: string }>>} figureRows Two figures per row. */
+function drawFigures(pdf, figureRows) {
+  const rows = figureRows.map((figures) =>
+    figures.flatMap(({ label, value }) => [{ ...LABEL_CELL, text: label }, { text: value }]),
+  );
+  drawTable(pdf, [17, 41, 18, 24], rows);
 }
 
 function drawIdentity({ pdf, t, formats }, { name, birthDate, from, to, payDate }) {
-  drawTable(
-    pdf,
-    [76, '*', 76, 120],
+  drawFigures(pdf, [
     [
-      [
-        createLabelCell(t('payroll.fields.name')),
-        name,
-        createLabelCell(t('payroll.fields.birthDate')),
-        birthDate === null ? '–' : formats.date(birthDate),
-      ],
-      [
-        createLabelCell(t('payroll.fields.period')),
-        t('payroll.fullPeriod', { from, to }),
-        createLabelCell(t('payroll.fields.payDate')),
-        formats.date(payDate),
-      ],
+      { label: t('payroll.fields.name'), value: name },
+      { label: t('payroll.fields.birthDate'), value: birthDate ? formats.date(birthDate) : '–' },
     ],
-  );
+    [
+      { label: t('payroll.fields.period'), value: t('payroll.fullPeriod', { from, to }) },
+      { label: t('payroll.fields.payDate'), value: formats.date(payDate) },
+    ],
+  ]);
 }
 
 function drawNetPay({ pdf, t, formats }, { net }) {
-  const style = {
-    border: 0,
-    padding: [10, 14],
-    backgroundColor: COLORS.navy,
-    textColor: COLORS.onFill,
-  };
-  const label = { ...style, text: t('payroll.fields.net'), font: { src: BOLD_FONT, size: 12 } };
-  const amount = { ...style, text: formats.won(net), font: { src: BOLD_FONT, size: 20 } };
-  drawTable(pdf, ['*', '*'], [[label, { ...amount, align: RIGHT }]]);
-}
-
-function drawWorkFigures({ pdf, t, formats }, statement) {
-  const rows = listWorkFigureRows(t, formats, statement).map((figures) =>
-    figures.flatMap(({ label, value }) => [createLabelCell(label), value]),
-  );
-  drawTable(pdf, [86, '*', 80, '*', 80, '*'], rows);
+  const label = { ...NET_CELL, text: t('payroll.fields.net'), fontSize: 12 };
+  const amount = { ...NET_CELL, text: formats.won(net), fontSize: 20, align: 'right' };
+  drawTable(pdf, [40, 60], [[label, amount]]);
 }
 
 function drawAmounts({ pdf, t, formats }, { title, rows, totalLabel, total }) {
-  const bold = { font: { src: BOLD_FONT } };
-  const totalStyle = { ...bold, backgroundColor: COLORS.tint, textColor: COLORS.navy };
-  drawTable(
-    pdf,
-    [160, '*', 100],
-    [
-      [
-        createLabelCell(title, bold),
-        createLabelCell(t('payroll.fields.formula'), bold),
-        createLabelCell(t('payroll.fields.amount'), { ...bold, align: RIGHT }),
-      ],
-      ...rows.map(({ label, formulas, amount }) => [
-        label,
-        { text: formulas.join('\n+ '), textColor: COLORS.secondary },
-        { text: formats.won(amount), align: RIGHT },
-      ]),
-      [
-        { ...totalStyle, text: totalLabel, colSpan: 2 },
-        { ...totalStyle, text: formats.won(total), align: RIGHT },
-      ],
-    ],
-  );
+  const headerRow = [
+    { ...HEADER_CELL, text: title },
+    { ...HEADER_CELL, text: t('payroll.fields.formula') },
+    { ...HEADER_CELL, text: t('payroll.fields.amount'), align: 'right' },
+  ];
+  const amountRows = rows.map(({ label, formulas, amount }) => [
+    { text: label },
+    { text: formulas.join('\n+ '), color: COLORS.secondary },
+    { text: formats.won(amount), align: 'right' },
+  ]);
+  const totalRow = [
+    { ...TOTAL_CELL, text: totalLabel },
+    { ...TOTAL_CELL, text: '' },
+    { ...TOTAL_CELL, text: formats.won(total), align: 'right' },
+  ];
+  drawTable(pdf, [32, 48, 20], [headerRow, ...amountRows, totalRow]);
 }
 
 function drawFootnote({ pdf, t }, { id, issuedAt }) {
@@ -117,14 +75,14 @@ function drawFootnote({ pdf, t }, { id, issuedAt }) {
 
 /** @returns {Promise<{ fileName: string, bytes: Buffer }>} */
 export async function createPayslipPdf(payslip, language) {
-  // pdfkit and its font engine occupy tens of megabytes, so they load on first use.
+  // Loading pdfkit on first use keeps it out of the server's start-up time and idle memory.
   const { default: PdfDocument } = await import('pdfkit');
   const t = getTranslator(language);
   const { statement, name, from, issuedAt } = payslip;
   const title = t('payroll.payslip.title');
   const pdf = new PdfDocument({
     size: 'A4',
-    margin: 48,
+    margin: 44,
     font: REGULAR_FONT,
     lang: language,
     info: { Title: title, Creator: t('common.appName'), CreationDate: new Date(issuedAt) },
@@ -134,7 +92,7 @@ export async function createPayslipPdf(payslip, language) {
   drawTitle(canvas, payslip);
   drawIdentity(canvas, payslip);
   drawNetPay(canvas, statement);
-  drawWorkFigures(canvas, statement);
+  drawFigures(pdf, listWorkFigureRows(t, canvas.formats, statement));
   listPayslipTables(t, statement).forEach((table) => drawAmounts(canvas, table));
   drawFootnote(canvas, payslip);
   pdf.end();

@@ -5,13 +5,13 @@ import {
   EARNING_KINDS,
   getPayLine,
   getSignedAmount,
+  LINE_KEYS,
   PREMIUM_LINE_KEYS,
 } from '@dangbeon/rules/payroll.js';
 import { isVoided } from '../../attendance/records.js';
 import { AMOUNT, DATE, DATE_TIME, HOURS, INTEGER, LONG_TEXT, TEXT } from './columnTypes.js';
 
 // Every workbook has all of these columns, so that an accountant's import mapping stays valid.
-const LINE_KEYS = ['base', 'weeklyAllowance', ...PREMIUM_LINE_KEYS];
 const DEDUCTION_KEYS = ['pension', 'health', 'care', 'employment', 'incomeTax', 'localIncomeTax'];
 
 /** @param {import('./columnTypes.js').ColumnType} type */
