@@ -139,8 +139,8 @@ export default {
   },
   calendar: {
     title: 'My records',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
+    previous: 'Previous month',
+    next: 'Next month',
     totals: 'Total for {{monthStart, month}}',
     futureDay: 'Your record appears here once you check in.',
     noRecords: 'No record on this day. If you worked, ask the owner to add it.',

@@ -132,8 +132,8 @@ export default {
   },
   calendar: {
     title: '내 출퇴근 기록',
-    previousMonth: '이전 달',
-    nextMonth: '다음 달',
+    previous: '이전 달',
+    next: '다음 달',
     totals: '{{monthStart, month}} 합계',
     futureDay: '출근하면 여기에 기록이 보여요.',
     noRecords: '이날은 기록이 없어요. 근무했다면 사장님께 추가를 요청해 보세요.',

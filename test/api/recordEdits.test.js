@@ -147,6 +147,13 @@ test('an added record replaces the absence of the shift that it overlaps', async
   ]);
 });
 
+test('an added record that spans touching shifts attends both', async (t) => {
+  const workplace = await startWorkplace(t, TOUCHING_SHIFTS);
+  await setTime(workplace, '18:00');
+  await addRecord(workplace, '09:00', '17:00');
+  await assertRecords(workplace, [{ minutes: 240 }, { minutes: 240 }]);
+});
+
 test('an added record outside every shift is unscheduled work', async (t) => {
   const workplace = await startWithRecord(t, ['09:00', '13:00']);
   assertFields(await addRecord(workplace, '14:00', '15:00'), { shiftId: null, minutes: 60 });

@@ -1,14 +1,14 @@
 import { findShiftRecord, listCoveredShifts } from '@dangbeon/rules/attendance.js';
-import { DAY_MS, toKoreanDate } from '@dangbeon/rules/time.js';
+import { DAY_MS, HOUR_MS, toKoreanDate } from '@dangbeon/rules/time.js';
 import { findOpenRecordDate, listWorkerRecordsSince } from './queries.js';
 import { createShiftRecord, saveRecord } from './records.js';
 import { listPublishedShifts } from './shiftQueries.js';
 
 /** Covers a shift of almost 24 hours plus the 12 hours in which it can still be checked out of. */
-const SEARCH_RADIUS_MS = 2 * DAY_MS;
+const LOOKBACK_MS = 36 * HOUR_MS;
 
-function getLastCheckIn(record) {
-  return record.resumedAt ?? record.checkIn;
+function getEndAt(record) {
+  return record.checkOut ?? Number.MAX_SAFE_INTEGER;
 }
 
 /** One worker's published shifts and records at all stores, valid for one `db.write` callback. */
@@ -18,10 +18,10 @@ export class Timeline {
   /** Loads what a check or an edit at `instant` can affect, which includes any open record. */
   constructor(context, workerId, instant) {
     const { db, clock } = context;
-    const searchFrom = toKoreanDate(instant - SEARCH_RADIUS_MS);
+    const searchFrom = toKoreanDate(instant - LOOKBACK_MS);
     const openDate = findOpenRecordDate(db, workerId) ?? searchFrom;
     const from = openDate < searchFrom ? openDate : searchFrom;
-    const to = toKoreanDate(clock.now() + SEARCH_RADIUS_MS);
+    const to = toKoreanDate(clock.now() + DAY_MS);
     this.#context = context;
     this.shifts = listPublishedShifts(db, workerId, from, to);
     this.records = listWorkerRecordsSince(db, workerId, from);
@@ -33,17 +33,16 @@ export class Timeline {
 
   /** Returns the record that the worker most recently checked in to as of `instant`. */
   findLatestRecord(instant) {
-    return this.#listByLastCheckIn().findLast((record) => getLastCheckIn(record) <= instant);
+    return this.#listCheckIns().findLast(({ at }) => at <= instant)?.record;
   }
 
-  /** Returns the check-in that follows `record`. Only a check that arrives out of order has one. */
-  findNextCheckIn(record) {
-    const [nextCheckIn] = this.records
-      .filter((other) => other.id !== record.id)
-      .flatMap((other) => [other.checkIn, other.resumedAt])
-      .filter((checkIn) => checkIn !== null && checkIn > getLastCheckIn(record))
-      .sort((first, second) => first - second);
-    return nextCheckIn;
+  /**
+   * Returns the first check-in after `instant` to a record other than `record`, or Infinity. Only a
+   * check that arrives out of order has one.
+   */
+  getNextCheckIn(record, instant) {
+    const checkIns = this.#listCheckIns().filter((checkIn) => checkIn.record.id !== record.id);
+    return checkIns.find(({ at }) => at > instant)?.at ?? Infinity;
   }
 
   /** Returns the shift's stored record, or an unsaved blank one. */
@@ -73,14 +72,13 @@ export class Timeline {
     return record;
   }
 
-  /** On equal instants the open record sorts last. */
-  #listByLastCheckIn() {
+  /** Lists `{ record, at }` in time order. On equal instants the record that ends last is last. */
+  #listCheckIns() {
     return this.records
-      .filter((record) => record.checkIn !== null)
+      .flatMap((record) => [record.checkIn, record.resumedAt].map((at) => ({ record, at })))
+      .filter(({ at }) => at !== null)
       .sort(
-        (first, second) =>
-          getLastCheckIn(first) - getLastCheckIn(second) ||
-          Number(first.checkOut === null) - Number(second.checkOut === null),
+        (first, second) => first.at - second.at || getEndAt(first.record) - getEndAt(second.record),
       );
   }
 }

@@ -10,11 +10,21 @@ import { DAY_MS, toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { findStore } from '../stores/queries.js';
 import { closeAutomatically, removeCheckOut, revertAutomaticClose } from './closing.js';
-import { createUnscheduledRecord, isAutoClosed, isVoided, mergeFlags } from './records.js';
+import {
+  createUnscheduledRecord,
+  isAutoClosed,
+  isVoided,
+  mergeFlags,
+  wasResumedAfter,
+} from './records.js';
 import { listShiftsCancelledAfter } from './shiftQueries.js';
 
 function assertNoOwnerEdit(hasOwnerEdit) {
   if (hasOwnerEdit) throw new ApiError(409, 'attendance.editedByOwner');
+}
+
+function assertNotRecorded(isRecorded) {
+  if (isRecorded) throw new ApiError(409, 'attendance.alreadyRecorded');
 }
 
 /** True if the check is for work that `record` already holds. */
@@ -52,9 +62,9 @@ function prepareUnscheduledRecord(db, membership, storeShifts, check) {
 /** Ends `record` at `instant` if the worker had not checked out of it by then. */
 function closePreviousRecord(db, timeline, record, instant) {
   if (record.checkOut !== null && record.checkOut <= instant) return;
-  if (record.checkOut !== null && !timeline.listSegments(record).every(isAutoClosed)) {
-    throw new ApiError(409, 'attendance.alreadyRecorded');
-  }
+  const hasRealCheckOut =
+    record.checkOut !== null && !timeline.listSegments(record).every(isAutoClosed);
+  assertNotRecorded(hasRealCheckOut || wasResumedAfter(record, instant));
   const store = findStore(db, record.storeId);
   closeAutomatically(timeline, store, revertAutomaticClose(timeline, store, record), instant);
 }
@@ -82,11 +92,18 @@ function addCheckIn(record, check) {
     const resumedAt = record.resumedAt ?? record.checkIn;
     return { ...record, checkIn: check.at, inMethod: check.method, resumedAt };
   }
-  if (record.checkOut === null || check.at < record.checkOut) {
-    throw new ApiError(409, 'attendance.alreadyRecorded');
-  }
+  assertNotRecorded(record.checkOut === null || check.at < record.checkOut);
   assertNoOwnerEdit(record.checkOutLocked);
   return resumeRecord(record, check.at);
+}
+
+/** A check-in that arrives after a later one to another record is closed by that later one. */
+function saveCheckedInRecord(timeline, store, record, instant) {
+  const nextCheckIn = timeline.getNextCheckIn(record, instant);
+  assertNotRecorded(wasResumedAfter(record, nextCheckIn));
+  if (record.checkOut !== null || nextCheckIn === Infinity)
+    return timeline.saveRecord(store, record);
+  return closeAutomatically(timeline, store, record, nextCheckIn);
 }
 
 /**
@@ -113,9 +130,5 @@ export function applyCheckIn(db, timeline, { store, membership }, check) {
     offline: target.offline || check.offline,
   };
 
-  const nextCheckIn = fields.checkOut === null ? timeline.findNextCheckIn(fields) : undefined;
-  const record = nextCheckIn
-    ? closeAutomatically(timeline, store, fields, nextCheckIn)
-    : timeline.saveRecord(store, fields);
-  return { record, isRepeat: false };
+  return { record: saveCheckedInRecord(timeline, store, fields, check.at), isRepeat: false };
 }

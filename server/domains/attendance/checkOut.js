@@ -2,7 +2,7 @@ import { getAutoCheckOutAt, getCheckOutDeadline } from '@dangbeon/rules/attendan
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { revertAutomaticClose, saveClosedRecord } from './closing.js';
-import { isAutoClosed, isVoided, mergeFlags } from './records.js';
+import { isAutoClosed, isVoided, mergeFlags, wasResumedAfter } from './records.js';
 
 function createNothingOpenError(timeline, { storeId, at }) {
   const wasVoided = timeline.records.some(
@@ -21,6 +21,8 @@ function createNothingOpenError(timeline, { storeId, at }) {
 export function applyCheckOut(timeline, store, check) {
   const latestRecord = timeline.findLatestRecord(check.at);
   if (latestRecord?.storeId !== store.id) throw createNothingOpenError(timeline, check);
+  if (wasResumedAfter(latestRecord, check.at))
+    throw new ApiError(409, 'attendance.alreadyRecorded');
 
   const coveredShifts = timeline.listCoveredShifts(latestRecord);
   const isPastDeadline = check.at > getCheckOutDeadline(latestRecord, coveredShifts);

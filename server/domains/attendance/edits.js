@@ -78,8 +78,8 @@ function planChanges(context, record, changes) {
   }
   const timeline = new Timeline(context, record.workerId, toInstant(changed.date));
   assertValidTimes(changed, timeline.records, clock.now());
-  // Closing an open record stands in for the worker's check-out, so it also fills touching shifts.
-  const isClosing = record.state === 'working' && changed.checkOut !== null;
+  // A record's first check-out stands in for the worker's own, so it also fills touching shifts.
+  const isClosing = record.checkOut === null && changed.checkOut !== null;
   return isClosing ? splitRecord(timeline, changed) : [changed];
 }
 

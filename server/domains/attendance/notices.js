@@ -3,13 +3,13 @@ import { isLate } from '@dangbeon/rules/attendance.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { findUser } from '../users/queries.js';
 
-function notifyOwner(context, { store, worker }, name, params, link) {
+function notifyOwner(context, { store, worker }, { name, params, ...options }) {
   notifyUser(context, {
     userId: store.ownerId,
     actorId: worker.id,
     type: `attendance.${name}`,
     params: { name: worker.name, storeName: store.name, ...params },
-    link,
+    ...options,
   });
 }
 
@@ -31,13 +31,23 @@ function getCheckNoticeName(record, check) {
 
 export function notifyCheck(context, { store, worker, record, check }) {
   const name = getCheckNoticeName(record, check);
-  notifyOwner(context, { store, worker }, name, { at: check.at }, `/records/${record.id}`);
+  notifyOwner(
+    context,
+    { store, worker },
+    {
+      name,
+      params: { at: check.at },
+      link: `/records/${record.id}`,
+      // Routine checks replace each other, so that they do not bury the owner's other notifications.
+      collapseKey: name === 'checkedInLate' ? null : `check:${record.membershipId}`,
+    },
+  );
 }
 
 export function notifyNoShow(context, store, shift) {
   const worker = findUser(context.db, shift.workerId);
   const params = { date: shift.date, start: shift.start };
-  notifyOwner(context, { store, worker }, 'noShow', params, `/stores/${store.id}`);
+  notifyOwner(context, { store, worker }, { name: 'noShow', params, link: `/stores/${store.id}` });
 }
 
 export function notifyAbsence(context, store, record) {
@@ -47,7 +57,8 @@ export function notifyAbsence(context, store, record) {
 export function notifyAutoCheckOut(context, store, record) {
   const worker = findUser(context.db, record.workerId);
   const params = { at: record.checkOut };
-  notifyOwner(context, { store, worker }, 'reviewNeeded', params, `/stores/${store.id}/flagged`);
+  const link = `/stores/${store.id}/flagged`;
+  notifyOwner(context, { store, worker }, { name: 'reviewNeeded', params, link });
   notifyWorker(context, { store, record }, 'autoCheckedOut', params);
 }
 

@@ -60,6 +60,10 @@ export function isAutoClosed(record) {
   return record.checkOut !== null && record.outMethod === null && !record.edited;
 }
 
+export function wasResumedAfter(record, instant) {
+  return record.resumedAt !== null && record.resumedAt > instant;
+}
+
 function deriveState({ checkIn, checkOut }) {
   if (checkIn === null) return 'absent';
   return checkOut === null ? 'working' : 'left';

@@ -66,8 +66,8 @@ export function MonthCalendar({ monthStart, selectedDate, getMark, onMonthChange
     <Column gap="sm">
       <Stepper
         title={formats.month(monthStart)}
-        previousLabel={t('attendance.calendar.previousMonth')}
-        nextLabel={t('attendance.calendar.nextMonth')}
+        previousLabel={t('attendance.calendar.previous')}
+        nextLabel={t('attendance.calendar.next')}
         onPrevious={() => onMonthChange(addMonths(monthStart, -1))}
         onNext={() => onMonthChange(addMonths(monthStart, 1))}
       />

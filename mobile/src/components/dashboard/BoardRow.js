@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { DutyPill } from '../attendance/AttendancePills';
 import { formatWorkerName, joinDetails } from '../attendance/recordText';
+import { FindCoverButton } from '../coverage/FindCoverButton';
 import { Button, Card, PersonRow, Pill, Row, Text } from '../ui';
 
 function formatShifts(t, { shift, nextShift, checkIn }) {
@@ -55,6 +56,7 @@ export function BoardRow({ item }) {
           onPress={() => linkTo(`/chat/${item.workerId}`)}
         />
       )}
+      {item.overdue && <FindCoverButton key={item.shift.id} shiftId={item.shift.id} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../api/stores';
-import { OwnerHero } from '../../components/dashboard/OwnerHero';
+import { GreetingHero } from '../../components/home/GreetingHero';
 import { StoreCard } from '../../components/dashboard/StoreCard';
 import { Button, Page, QueryList, Section, StateMessage } from '../../components/ui';
 
@@ -28,7 +28,7 @@ export function OwnerHomeScreen() {
         query={stores}
         header={
           <>
-            <OwnerHero storeCount={storeCount} />
+            <GreetingHero storeCount={storeCount} />
             {storeCount > 0 && <Section title={t('home.storesTitle')} />}
           </>
         }

@@ -4,7 +4,7 @@ import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { Column, Hero, Pill, Row, Text } from '../ui';
 
-export function OwnerHero({ storeCount }) {
+export function GreetingHero({ storeCount }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const me = useMe();
