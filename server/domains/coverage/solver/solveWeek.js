@@ -12,13 +12,13 @@ let queueTail = Promise.resolve();
  * Each solve has a thread of its own, so the solver holds no memory while idle. HiGHS reads its own
  * time limit only between steps, so the limit ends the thread and keeps the last proposal instead.
  */
-async function runSolverThread(problem, timeLimitMs) {
+async function runSolverThread(problem) {
   const thread = new Worker(THREAD_URL, { workerData: problem });
   let bestProposal = null;
   let timer;
   try {
     await new Promise((resolve, reject) => {
-      timer = setTimeout(resolve, timeLimitMs);
+      timer = setTimeout(resolve, TIME_LIMIT_MS);
       thread.on('error', reject);
       thread.on('exit', resolve);
       thread.on('message', (proposal) => {
@@ -40,10 +40,10 @@ async function runSolverThread(problem, timeLimitMs) {
  * the other cores to requests.
  * @returns {Promise<import('./searchPlans.js').Proposal>}
  */
-export async function solveWeek(problem, timeLimitMs = TIME_LIMIT_MS) {
+export async function solveWeek(problem) {
   if (pendingCount >= MAX_PENDING_SOLVES) throw new ApiError(429, 'coverage.solverBusy');
   pendingCount += 1;
-  const solving = queueTail.then(() => runSolverThread(problem, timeLimitMs));
+  const solving = queueTail.then(() => runSolverThread(problem));
   queueTail = Promise.allSettled([solving]).then(() => {
     pendingCount -= 1;
   });
