@@ -4,7 +4,7 @@ import { NoStoreYet } from '../../components/checks/NoStoreYet';
 import { TodayDuties } from '../../components/checks/TodayDuties';
 import { PendingChecks, RefusedChecks } from '../../components/checks/UnsentChecks';
 import { UpcomingShifts } from '../../components/checks/UpcomingShifts';
-import { OwnerHero } from '../../components/dashboard/OwnerHero';
+import { GreetingHero } from '../../components/home/GreetingHero';
 import { WorkerShortcuts } from '../../components/home/WorkerShortcuts';
 import { ExpectedPayCard } from '../../components/pay/ExpectedPayCard';
 import { Page, QueryView, Scroll } from '../../components/ui';
@@ -28,7 +28,7 @@ export function WorkerHomeScreen() {
   return (
     <Page title={t('common.tabs.home')} overline={t('common.appName')}>
       <Scroll>
-        <OwnerHero storeCount={dutyQuery.data?.stores.length} />
+        <GreetingHero storeCount={dutyQuery.data?.stores.length} />
         <RefusedChecks />
         <QueryView query={dutyQuery}>{(duty) => <DutyOverview duty={duty} />}</QueryView>
       </Scroll>
