@@ -1,10 +1,20 @@
 import { createObservableState } from '@dangbeon/mobile/src/utils/observableState';
+import { createRecordingPush } from './recordingPush';
 import { tabStorage } from './tabStorage';
 
 const STORAGE_KEY = 'dangbeon.standIns';
 
 /** A null `location` or `bssid` leaves the real device in charge. */
-export const standIns = createObservableState({ location: null, bssid: null, isOffline: false });
+export const standIns = createObservableState({
+  location: null,
+  bssid: null,
+  isOffline: false,
+  isPushRefused: false,
+});
+
+const recordingPush = createRecordingPush(() => standIns.getState().isPushRefused);
+// Browser tests read the recording and fire its events.
+globalThis.recordingPush = recordingPush;
 
 export async function restoreStandIns() {
   standIns.setState({
@@ -51,6 +61,7 @@ export function applyStandIns(device) {
     ...device,
     storage: tabStorage,
     tokenStorage: tabStorage,
+    push: recordingPush,
     location: {
       getPosition: async () => standIns.getState().location ?? device.location.getPosition(),
     },

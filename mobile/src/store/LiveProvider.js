@@ -10,7 +10,7 @@ const LiveListenersContext = createContext(null);
 /** Keeps the user's socket open and refreshes the queries that its events make stale. */
 export function LiveProvider({ children }) {
   const { serverUrl, createSocket } = useServices();
-  const { credentials, expireSession } = useSession();
+  const { credentials, clearSession } = useSession();
   const queryClient = useQueryClient();
   const [listeners] = useState(() => new Set());
 
@@ -20,7 +20,7 @@ export function LiveProvider({ children }) {
       createSocket,
       url: `${serverUrl.replace('http', 'ws')}/api/v1/live`,
       token: credentials.token,
-      onUnauthenticated: expireSession,
+      onUnauthenticated: clearSession,
       onEvent(event) {
         if (event.type === 'ready')
           refreshQueries(queryClient, (query) => Boolean(query.meta?.refreshOn));
@@ -36,7 +36,7 @@ export function LiveProvider({ children }) {
       connection.close();
       batcher.stop();
     };
-  }, [createSocket, serverUrl, credentials, expireSession, queryClient, listeners]);
+  }, [createSocket, serverUrl, credentials, clearSession, queryClient, listeners]);
 
   return <LiveListenersContext value={listeners}>{children}</LiveListenersContext>;
 }

@@ -17,12 +17,13 @@ export function createSessionStore(services) {
     isRestoring: true,
   });
   const endListeners = new Set();
+  let pendingCleanup;
   configureHttp(services);
 
   async function activateSession(credentials, user) {
     const cache = await openUserCache(storage, credentials.userId);
     if (user) cache.queryClient.setQueryData(buildQueryOptions('/me').queryKey, user);
-    setAuthorization({ token: credentials.token, onRejected: expireSession });
+    setAuthorization({ token: credentials.token, onRejected: clearSession });
     setState({ isRestoring: false, credentials, cache });
   }
 
@@ -34,21 +35,16 @@ export function createSessionStore(services) {
   }
 
   /** Removes everything of the user from this device, except their unsent checks. */
-  async function clearSession() {
+  function clearSession() {
     const { cache } = getState();
-    if (!cache) return;
+    // A new session must not be saved before an earlier removal has finished.
+    if (!cache) return pendingCleanup;
     const cleanups = [...endListeners].map(async (listener) => listener());
     setAuthorization(null);
     setState(SIGNED_OUT);
-    await Promise.all([
-      removeCredentials(tokenStorage),
-      cache.wipe(),
-      ...cleanups.map((cleanup) => cleanup.catch(reportError)),
-    ]);
-  }
-
-  function expireSession() {
-    clearSession().catch(reportError);
+    const removals = [removeCredentials(tokenStorage), cache.wipe(), ...cleanups];
+    pendingCleanup = Promise.all(removals.map((removal) => removal.catch(reportError)));
+    return pendingCleanup;
   }
 
   async function replaceSession(credentials, user) {
@@ -61,10 +57,9 @@ export function createSessionStore(services) {
     getState,
     subscribe,
     restoreSession,
-    expireSession,
+    clearSession,
     signIn: ({ token, user }) => replaceSession({ token, userId: user.id }, user),
-    becomeDisplay: (token, displayStore) =>
-      replaceSession({ token, userId: getState().credentials.userId, displayStore }),
+    replaceSession,
     signOut() {
       // Offline, the token is only forgotten; it stays listed under signed-in devices until it expires.
       revokeCurrentSession().catch(reportUnexpectedError);

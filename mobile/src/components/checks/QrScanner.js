@@ -49,6 +49,7 @@ export function QrScanner({ onFinish }) {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      animationType="fade"
       aria-label={t('checks.scanner.title')}
       onRequestClose={cancelScan}
     >

@@ -11,12 +11,12 @@ export function QrDisplayScreen({ route }) {
   const { t } = useTranslation();
   const { storeId } = route.params;
   const store = useStore(storeId).data;
-  const { becomeDisplay } = useSession();
+  const { credentials, replaceSession } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function switchToDisplay() {
     const { token, storeName } = await createDisplay(storeId);
-    await becomeDisplay(token, { id: storeId, name: storeName });
+    await replaceSession({ ...credentials, token, displayStore: { id: storeId, name: storeName } });
   }
 
   return (

@@ -14,12 +14,12 @@ import { useSession } from '../../store/SessionProvider';
 export function StoreDisplayScreen({ store }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { expireSession } = useSession();
+  const { clearSession } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function stopDisplay() {
     await revokeCurrentDisplay(store.id);
-    expireSession();
+    clearSession();
   }
 
   return (
