@@ -66,10 +66,12 @@ export default {
     absent: 'A shift was missed that week.',
   },
   conflict: {
+    legalLimit: 'This would break a legal limit on the hours that {{name}} may work.',
     overlap: '{{name}} has another shift at that time, which must move first.',
     leave: '{{name}} has confirmed leave that day.',
   },
   ownConflict: {
+    legalLimit: 'This would break a legal limit on the hours that you may work.',
     overlap: 'You have another shift at that time, which must move first.',
     leave: 'You have confirmed leave that day.',
   },
@@ -134,6 +136,7 @@ export default {
     emptyBody: 'You can swap a published shift until it starts.',
   },
   leave: {
+    workdays: 'Days on which I work',
     cancelsShifts: '{{date, day}}: once confirmed, this cancels {{times}}.',
     noShifts: '{{date, day}}: you have no shift yet.',
   },

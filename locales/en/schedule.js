@@ -20,6 +20,7 @@ export default {
     showPrevious: 'Previous week',
     showNext: 'Following week',
     choose: 'Choose a week',
+    dayLabel: '{{date, weekday}}, {{date, shortMonth}} {{dayOfMonth}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
   },

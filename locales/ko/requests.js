@@ -66,10 +66,12 @@ export default {
     absent: '그 주에 결근이 있어요.',
   },
   conflict: {
+    legalLimit: '{{name}} 님이 맡으면 법정 근로시간 제한에 어긋나요.',
     overlap: '{{name}} 님은 그 시간에 다른 근무가 있어서 먼저 옮겨야 해요.',
     leave: '{{name}} 님은 그날 휴무예요.',
   },
   ownConflict: {
+    legalLimit: '이 근무를 맡으면 법정 근로시간 제한에 어긋나요.',
     overlap: '그 시간에 다른 근무가 있어서 먼저 옮겨야 해요.',
     leave: '그날은 휴무로 승인된 날이에요.',
   },
@@ -134,6 +136,7 @@ export default {
     emptyBody: '게시된 근무는 시작 전까지 바꿀 수 있어요.',
   },
   leave: {
+    workdays: '근무가 있는 날',
     cancelsShifts: '{{date, day}}: 승인되면 {{times}} 근무가 취소돼요.',
     noShifts: '{{date, day}}: 아직 근무가 없어요.',
   },

@@ -19,6 +19,7 @@ export default {
     showPrevious: '이전 주 보기',
     showNext: '다음 주 보기',
     choose: '주 선택',
+    dayLabel: '{{date, shortMonth}} {{dayOfMonth}} ({{date, weekday}})',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
   },

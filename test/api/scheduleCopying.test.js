@@ -55,6 +55,14 @@ test('identical open shifts are each copied once', async (t) => {
   assert.equal(results.flatMap((result) => result.items).length, 2);
 });
 
+test('the cover for a no-show is not copied', async (t) => {
+  const workplace = await createWorkplace(await startTestApi(t));
+  const shift = await addPublishedShift(workplace);
+  await workplace.api.clock.set('2027-03-08T09:15:00+09:00');
+  await workplace.owner.post(`/shifts/${shift.id}/cover`);
+  assert.equal((await copyWeek(workplace)).items.length, 1);
+});
+
 test('S4: copying into the week of 01-04 takes 12-28 through 01-03', async (t) => {
   const workplace = await createWorkplace(await startTestApi(t, { now: '2027-01-03T10:00+09:00' }));
   for (const date of ['2026-12-27', '2026-12-28', '2027-01-03']) {

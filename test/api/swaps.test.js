@@ -118,6 +118,15 @@ test('a clash is shown to the taker and not to the sender', async (t) => {
   assert.deepEqual(conflicts, [{ workerId: colleague.id, code: 'overlap' }]);
 });
 
+test('the owner is warned when a minor would take a night shift', async (t) => {
+  const { workplace, owner } = await createTeam(t);
+  const { worker: minor } = await addColleague(workplace, { birthDate: '2010-01-01' });
+  const nightShift = await addPublishedShift(workplace, { start: '20:00', end: '23:00' });
+  const swap = await agreeOnSwap(workplace, minor, nightShift);
+  const { conflicts } = await owner.get(`/requests/${swap.id}`);
+  assert.deepEqual(conflicts, [{ workerId: minor.id, code: 'legalLimit' }]);
+});
+
 test('a swap is cancelled when its shift changes', async (t) => {
   const { workplace, owner, colleague, shift } = await createTeam(t);
   const swap = await agreeOnSwap(workplace, colleague, shift);

@@ -50,15 +50,6 @@ export function useRequestSubject({ attendanceId, shiftId }) {
   });
 }
 
-export function useOwnDayRecords(storeId, date) {
-  return useApiQuery(`/stores/${storeId}/attendance`, {
-    params: { date },
-    refreshOn: ['attendance.changed'],
-    enabled: Boolean(date),
-    persist: false,
-  });
-}
-
 export function useSendRequest() {
   return useApiMutation((request) => http.post('/requests', request), ['request.changed']);
 }

@@ -1,11 +1,14 @@
+import { listShiftWarnings } from '@dangbeon/rules/shiftWarnings.js';
 import { doSpansOverlap } from '@dangbeon/rules/spans.js';
-import { isEmployedOn } from '@dangbeon/rules/terms.js';
+import { isEmployedOn, resolveTerm } from '@dangbeon/rules/terms.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
 import { ApiError, assertAllowed, assertFound } from '../../http/ApiError.js';
 import { findActiveMembership, listStoreMemberships } from '../memberships/queries.js';
 import { findShift, hasConfirmedLeave, listWeekShifts } from '../schedule/queries.js';
 import { isPublished, listPublishedWorkerShifts } from '../schedule/shifts.js';
 import { changeShifts, publishShiftChanges } from '../schedule/shiftWrites.js';
+import { listStoreTerms } from '../stores/queries.js';
+import { findUser } from '../users/queries.js';
 import { assertNotPending, getPublishedShift, getSenderShift } from './guards.js';
 import { serializeShifts } from './snapshots.js';
 
@@ -64,16 +67,35 @@ export function applySwap(context, store, swap) {
   return {};
 }
 
-/** Lists `{ workerId, code }` for each person who has leave or a published shift in the way. */
+/** Drafts are left out, because the taker sees the result. */
+function findConflictCode(db, swap, { shift, workerId }) {
+  const { storeId, weekStart, date } = shift;
+  const range = { from: addDays(weekStart, -1), to: addDays(weekStart, DAYS_PER_WEEK) };
+  const keptShifts = listPublishedWorkerShifts(db, workerId, range).filter(
+    ({ id }) => id !== swap.shiftId && id !== swap.forShiftId,
+  );
+  if (keptShifts.some((other) => doSpansOverlap(other, shift))) return 'overlap';
+  if (hasConfirmedLeave(db, { storeId, workerId, date })) return 'leave';
+
+  const weekShifts = keptShifts.filter(
+    (other) => other.storeId === storeId && other.weekStart === weekStart,
+  );
+  const breaksLimit = listShiftWarnings({
+    shifts: [...weekShifts, shift],
+    fivePlus: resolveTerm(listStoreTerms(db, storeId), 'fivePlus', date),
+    birthDate: findUser(db, workerId).birthDate,
+  }).some(({ code, shiftIds }) => code !== 'shortBreak' && shiftIds.includes(shift.id));
+  return breaksLimit ? 'legalLimit' : null;
+}
+
+/** Lists `{ workerId, code }` for each person who has a reason not to take their new shift. */
 export function listSwapConflicts(db, swap) {
-  return listSwapAssignments(db, swap).flatMap(({ shift, workerId }) => {
-    const range = { from: addDays(shift.date, -1), to: addDays(shift.date, 1) };
-    const hasOverlap = listPublishedWorkerShifts(db, workerId, range)
-      .filter(({ id }) => id !== swap.shiftId && id !== swap.forShiftId)
-      .some((other) => doSpansOverlap(other, shift));
-    if (hasOverlap) return [{ workerId, code: 'overlap' }];
-    return hasConfirmedLeave(db, { ...shift, workerId }) ? [{ workerId, code: 'leave' }] : [];
-  });
+  return listSwapAssignments(db, swap)
+    .map((assignment) => ({
+      workerId: assignment.workerId,
+      code: findConflictCode(db, swap, assignment),
+    }))
+    .filter(({ code }) => code !== null);
 }
 
 /**

@@ -15,6 +15,7 @@ function AllowanceChange({ change, name }) {
   });
   const hasSameHours = before.scheduledMinutes === after.scheduledMinutes;
   const details = [
+    name && `${name} ·`,
     t(`requests.allowance.${hasSameHours ? 'hours' : 'changedHours'}`, {
       weekStart,
       before: before.scheduledMinutes,
@@ -23,7 +24,7 @@ function AllowanceChange({ change, name }) {
     after.amount === 0 && t(`requests.allowance.${after.status}`),
   ];
   return (
-    <Notice tone={tone} message={name ? `${name} · ${amounts}` : amounts}>
+    <Notice tone={tone} message={amounts}>
       <Text variant="caption" color={tone}>
         {details.filter(Boolean).join(' ')}
       </Text>

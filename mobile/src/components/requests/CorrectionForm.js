@@ -9,7 +9,7 @@ import { correctionFormInput } from '@dangbeon/rules/inputs/requests.js';
 import { toIsoInstant, toKoreanDate } from '@dangbeon/rules/time.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOwnDayRecords } from '../../api/requests';
+import { useDayRecords } from '../../api/attendance';
 import { useFormats } from '../../utils/useFormats';
 import { useNow } from '../../utils/useNow';
 import { formatShiftTimes } from '../schedule/useShiftText';
@@ -48,7 +48,7 @@ function SubjectSelect({ subjects, value, onChange }) {
 function useCorrectionSubject(form, day, prefill) {
   const now = useNow();
   const [selectedKey, setSelectedKey] = useState(null);
-  const records = useOwnDayRecords(day.storeId, day.date).data?.items;
+  const records = useDayRecords(day.storeId, day.date ?? toKoreanDate(now)).data?.items;
   const subjects = day.shifts && records ? listCorrectionSubjects(day.shifts, records) : [];
   const dayPrefill = day.date === prefill.date && day.storeId === prefill.storeId ? prefill : {};
   const initialSubject = subjects.length > 0 ? selectInitialSubject(subjects, dayPrefill) : null;

@@ -1,14 +1,38 @@
 import { leaveFormInput } from '@dangbeon/rules/inputs/requests.js';
 import { addDays } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
+import { useOwnShifts } from '../../api/schedule';
+import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { formatShiftTimes } from '../schedule/useShiftText';
-import { DateInput, Field, FormPage, useSchemaForm } from '../ui';
+import { ChipSelect, DateInput, Field, FormPage, useSchemaForm } from '../ui';
 import { AllowancePreview } from './AllowanceChanges';
 import { ReasonField } from './ReasonField';
 import { StoreField } from './StoreField';
 import { useFormDay } from './useFormDay';
 import { useSubmitRequest } from './useSubmitRequest';
+
+const SUGGESTED_DAY_COUNT = 14;
+
+/** One-tap choices of the days on which the worker has a shift. */
+function WorkdayChips({ storeId, value, onChange }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const { data } = useOwnShifts({ from: today, to: addDays(today, SUGGESTED_DAY_COUNT) });
+  const shifts = data?.items.filter((shift) => shift.storeId === storeId) ?? [];
+  const dates = [...new Set(shifts.map((shift) => shift.date))];
+  if (dates.length === 0) return null;
+  return (
+    <ChipSelect
+      scrolls
+      label={t('requests.leave.workdays')}
+      options={dates.map((date) => ({ value: date, label: formats.day(date) }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
 
 export function LeaveForm({ prefill, stores }) {
   const { t } = useTranslation();
@@ -41,6 +65,11 @@ export function LeaveForm({ prefill, stores }) {
         label={t('requests.form.date')}
         hint={dateHint}
         input={DateInput}
+      />
+      <WorkdayChips
+        storeId={day.storeId}
+        value={day.date}
+        onChange={(date) => form.setValue('date', date)}
       />
       {day.date && <AllowancePreview type="leave" storeId={day.storeId} date={day.date} />}
       <ReasonField form={form} suggestions={['sick', 'school', 'family', 'personal']} />

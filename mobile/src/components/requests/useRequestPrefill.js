@@ -12,7 +12,7 @@ export function useRequestPrefill(params) {
   const storesQuery = useStores();
   const subjectQuery = useRequestSubject(linked);
   if (!storesQuery.data) return { pendingQuery: storesQuery };
-  if (subjectQuery.isLoading) return { pendingQuery: subjectQuery };
+  if (subjectQuery.isLoading && !subjectQuery.isFetched) return { pendingQuery: subjectQuery };
 
   // A shift that was cancelled since the link was made is not found, and the other parameters apply.
   const subject = subjectQuery.data;

@@ -40,14 +40,15 @@ function getDayColor({ isSelected, isHoliday, isOtherMonth }) {
 }
 
 function MonthDay({ date, marking, state, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const formats = useFormats();
+  const label = t('schedule.week.dayLabel', { date: date.dateString, dayOfMonth: date.day });
   const holiday = useShiftText().formatHoliday(date.dateString);
   const isSelected = Boolean(marking?.selected);
   const color = getDayColor({ isSelected, isHoliday: holiday, isOtherMonth: state === 'disabled' });
   return (
     <Touchable
-      aria-label={[formats.day(date.dateString), holiday].filter(Boolean).join(', ')}
+      aria-label={[label, holiday].filter(Boolean).join(', ')}
       onPress={() => onPress(date)}
       style={[
         styles.day,
@@ -63,7 +64,7 @@ function MonthDay({ date, marking, state, onPress }) {
 }
 
 /** A month in which the week of `weekStart` is highlighted. */
-export default function MonthCalendar({ weekStart, onSelectDate }) {
+export function MonthCalendar({ weekStart, onSelectDate }) {
   const dates = listWeekDates(weekStart);
   const markings = dates.map((date) => [
     date,

@@ -1,6 +1,6 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRequests } from '../../api/requests';
@@ -8,10 +8,9 @@ import { useOwnShifts } from '../../api/schedule';
 import { useFormats } from '../../utils/useFormats';
 import { Column, Pill, QueryView, Row, Scroll, StateMessage, Text } from '../ui';
 import { WEEK_STRIP_HEIGHT } from './calendarSettings';
+import { WeekStrip } from './lazyCalendars';
 import { OwnDaySheet } from './OwnDaySheet';
 import { OwnShiftCard } from './OwnShiftCard';
-
-const WeekStrip = lazy(() => import('./WeekStrip'));
 
 function OwnShiftList({ shifts, onSelectDate }) {
   const { t } = useTranslation();

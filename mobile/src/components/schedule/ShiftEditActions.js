@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRemoveShift } from '../../api/schedule';
-import { useFormats } from '../../utils/useFormats';
-import { Button, ChipSelect, ConfirmSheet, Field, Row } from '../ui';
+import { Button, ConfirmSheet, Field, Row } from '../ui';
 import { PersonSelect } from './PersonSelect';
 import { canTakeShiftOn, getEmptyCellState } from './plannerRows';
 import { formatShiftTimes } from './useShiftText';
+import { WeekdaySelect } from './WeekdaySelect';
 
 function MoveFields({ form, week, rows }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const date = useWatch({ control: form.control, name: 'date' });
 
   function describeDay(row) {
@@ -27,11 +26,8 @@ function MoveFields({ form, week, rows }) {
         form={form}
         name="date"
         label={t('schedule.sheet.day')}
-        input={ChipSelect}
-        options={listWeekDates(week.weekStart).map((value) => ({
-          value,
-          label: formats.weekday(value),
-        }))}
+        input={WeekdaySelect}
+        dates={listWeekDates(week.weekStart)}
       />
       <Field
         form={form}
@@ -46,13 +42,13 @@ function MoveFields({ form, week, rows }) {
   );
 }
 
-/** What the sheet offers for a saved shift besides its times: move, add a second one, delete. */
-export function ShiftEditActions({ form, week, rows, cell, onAddAnother, onRemoved }) {
+/** Moves a shift without a check-in to another day or person, or deletes it. */
+export function ShiftEditActions({ form, week, rows, cell, onRemoved }) {
   const { t } = useTranslation();
   const removeShift = useRemoveShift(week.storeId);
   const [isMoving, setIsMoving] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { row, date, shift } = cell;
+  const { row, shift } = cell;
 
   async function removeAndClose() {
     await removeShift(shift.id);
@@ -62,34 +58,25 @@ export function ShiftEditActions({ form, week, rows, cell, onAddAnother, onRemov
   return (
     <>
       {isMoving && <MoveFields form={form} week={week} rows={rows} />}
-      {!shift.hasCheckIn && (
-        <Row gap="sm">
-          {!isMoving && (
-            <Button
-              grow
-              variant="tinted"
-              icon="swap-horizontal"
-              label={t('schedule.sheet.move')}
-              onPress={() => setIsMoving(true)}
-            />
-          )}
+
+      <Row gap="sm">
+        {!isMoving && (
           <Button
             grow
-            variant="dangerTinted"
-            icon="trash-outline"
-            label={t('common.delete')}
-            onPress={shift.status === 'draft' ? removeAndClose : () => setIsConfirming(true)}
+            variant="tinted"
+            icon="swap-horizontal"
+            label={t('schedule.sheet.move')}
+            onPress={() => setIsMoving(true)}
           />
-        </Row>
-      )}
-      {canTakeShiftOn(row, date) && !form.hasUnsavedChanges && (
+        )}
         <Button
-          variant="plain"
-          icon="add"
-          label={t('schedule.sheet.addAnother')}
-          onPress={onAddAnother}
+          grow
+          variant="dangerTinted"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={shift.status === 'draft' ? removeAndClose : () => setIsConfirming(true)}
         />
-      )}
+      </Row>
       {isConfirming && (
         <ConfirmSheet
           isDestructive

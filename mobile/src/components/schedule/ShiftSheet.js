@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSaveShift } from '../../api/schedule';
 import { useFormats } from '../../utils/useFormats';
 import { AvailabilityNotice } from '../coverage/AvailabilityNotice';
-import { Field, FormSheet, Notice, useSchemaForm, useToast } from '../ui';
+import { Button, Field, FormSheet, Notice, useSchemaForm, useToast } from '../ui';
+import { canTakeShiftOn } from './plannerRows';
 import { ShiftEditActions } from './ShiftEditActions';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { useShiftText } from './useShiftText';
@@ -86,21 +87,15 @@ export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
       onClose={onClose}
     >
       <DayNotices form={form} week={week} row={selectedRow} date={date} />
-      {shift && (
-        <ShiftEditActions
-          form={form}
-          week={week}
-          rows={rows}
-          cell={cell}
-          onAddAnother={onAddAnother}
-          onRemoved={onClose}
-        />
+      {shift && !shift.hasCheckIn && (
+        <ShiftEditActions form={form} week={week} rows={rows} cell={cell} onRemoved={onClose} />
       )}
       <Field
         form={form}
         name="repeatDates"
         label={t('schedule.sheet.repeat')}
         input={WeekdaySelect}
+        multiple
         dates={listWeekDates(week.weekStart).filter((other) => other !== date)}
       />
       <UsualShifts
@@ -121,6 +116,14 @@ export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
           })}
           icon="chatbox-outline"
           isOptional={!shift.hasCheckIn}
+        />
+      )}
+      {shift && canTakeShiftOn(cell.row, date) && !form.hasUnsavedChanges && (
+        <Button
+          variant="plain"
+          icon="add"
+          label={t('schedule.sheet.addAnother')}
+          onPress={onAddAnother}
         />
       )}
     </FormSheet>

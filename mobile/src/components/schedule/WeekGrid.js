@@ -2,7 +2,7 @@ import { listWeekDates } from '@dangbeon/rules/time.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
+import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { Column, Icon, Pill, QueryList, Row, Text } from '../ui';
@@ -137,7 +137,7 @@ export function WeekGrid({
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingBottom: SPACE.section },
   gutter: { paddingHorizontal: SPACE.gutter },
-  header: { paddingVertical: SPACE.md },
+  header: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center', paddingVertical: SPACE.md },
   dayHeader: {
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.xs,

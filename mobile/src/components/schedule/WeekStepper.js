@@ -1,11 +1,10 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '@dangbeon/rules/time.js';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { Button, IconButton, LoadingCards, Row, Sheet, Stepper } from '../ui';
-
-const MonthCalendar = lazy(() => import('./MonthCalendar'));
+import { MonthCalendar } from './lazyCalendars';
 
 const WEEK_NAME_BY_OFFSET = { '-1': 'last', 0: 'current', 1: 'next' };
 

@@ -1,7 +1,7 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { getWeekStart, listWeekDates } from '@dangbeon/rules/time.js';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -11,7 +11,7 @@ import { Text, Touchable } from '../ui';
 import { CALENDAR_PROPS, WEEK_STRIP_HEIGHT } from './calendarSettings';
 import { useShiftText } from './useShiftText';
 
-/** The calendar reports a week as soon as its edge shows, before the swipe has settled. */
+/** The calendar reports a week as soon as half of it shows, before the swipe has settled. */
 const SWIPE_SETTLE_MS = 300;
 
 /** Only the days of the current page have a `marking`; the others are off screen. */
@@ -40,7 +40,11 @@ function StripDay({ date, marking, onPress }) {
       </View>
     );
   }
-  const label = [formats.day(date.dateString), holiday, formats.duration(marking.minutes)];
+  const label = [
+    `${formats.weekday(date.dateString)} ${date.day}`,
+    holiday,
+    formats.duration(marking.minutes),
+  ];
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
@@ -72,6 +76,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
         hideDayNames
         allowShadow={false}
         calendarWidth={width}
+        calendarHeight={WEEK_STRIP_HEIGHT}
         markedDates={Object.fromEntries(markings)}
         dayComponent={StripDay}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
@@ -81,7 +86,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
 }
 
 /** The seven days with the working ones filled. A swipe changes the week. */
-export default function WeekStrip(props) {
+export function WeekStrip(props) {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -96,7 +101,12 @@ export default function WeekStrip(props) {
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { height: WEEK_STRIP_HEIGHT, marginHorizontal: -SPACE.gutter },
-  frame: { alignSelf: 'stretch', paddingHorizontal: SPACE.xxs },
+  frame: {
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACE.xxs,
+    // The calendar detects a swipe by `onScrollBeginDrag`, which a browser never fires.
+    ...Platform.select({ web: { touchAction: 'pan-y' } }),
+  },
   day: {
     height: 56,
     alignItems: 'center',

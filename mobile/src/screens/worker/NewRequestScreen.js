@@ -29,7 +29,7 @@ export function NewRequestScreen({ navigation, route }) {
   const { pendingQuery, prefill, stores } = useRequestPrefill(route.params);
   if (prefill?.type && prefill.storeId) {
     const RequestForm = FORM_BY_TYPE[prefill.type];
-    return <RequestForm prefill={prefill} stores={stores} />;
+    return <RequestForm key={JSON.stringify(route.params)} prefill={prefill} stores={stores} />;
   }
   return (
     <Page title={t('requests.new')}>
