@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { Card } from './Card';
 import { IconSquare } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { CountBadge } from './Pill';
 import { Text } from './Text';
 
@@ -17,19 +17,20 @@ export function Tile({ icon, tone, title, caption, count, onPress }) {
     <Card onPress={onPress} style={styles.tile}>
       <IconSquare name={icon} tone={tone} />
       <Column gap="xxs">
-        <Row gap="sm">
-          <Text variant="title">{title}</Text>
-          <CountBadge count={count} />
-        </Row>
+        <Text variant="title">{title}</Text>
         <Text variant="caption" color="secondary">
           {caption}
         </Text>
       </Column>
+      <View style={styles.badge}>
+        <CountBadge count={count} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  badge: { position: 'absolute', top: SPACE.lg, right: SPACE.lg },
   tile: { flexGrow: 1, flexBasis: '40%' },
 });
