@@ -6,6 +6,8 @@ export default {
     withdrawn: 'Withdrawn',
   },
   appliedAt: 'Applied {{createdAt, dateTime}}',
+  copied: 'Copied',
+  copyFailed: 'This could not be copied. Select the text and copy it yourself.',
   applications: {
     title: 'Applications',
     filter: 'Application status',
@@ -31,6 +33,7 @@ export default {
     pageTitle: 'Store',
     employed: 'You work at this store.',
     offeredWage: 'Hourly wage offered',
+    copyAddress: 'Copy address',
     about: 'About the job',
     noDescription: 'The owner has not added a description.',
     location: 'Location',
@@ -67,8 +70,6 @@ export default {
     share: 'Share',
     shareMessage: 'Join {{storeName}} on Dangbeon: {{url}} (invite code {{code}})',
     copy: 'Copy link',
-    copied: 'Link copied',
-    copyFailed: 'The link could not be copied. Select it and copy it yourself.',
     revoke: 'Revoke',
     revokeTitle: 'Revoke this invite?',
     revokeBody:

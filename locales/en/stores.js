@@ -18,7 +18,7 @@ export default {
     descriptionPlaceholder: 'The work, the hours you need covered, and who you are looking for',
     openToApply: 'Open to applicants',
     openToApplyDetail: 'Workers nearby can find the store and apply.',
-    locationSection: 'Location',
+    listingSection: 'What workers see',
     address: 'Address',
     approximatePin:
       'This pin is approximate, and GPS check-in measures from it. Tap the map, use your current location at the store, or paste its coordinates.',

@@ -1,6 +1,8 @@
 export default {
   status: { pending: '대기 중', accepted: '채용', rejected: '불합격', withdrawn: '지원 취소' },
   appliedAt: '{{createdAt, dateTime}} 지원',
+  copied: '복사했어요',
+  copyFailed: '복사하지 못했어요. 직접 선택해서 복사해 주세요.',
   applications: {
     title: '지원자',
     filter: '지원 상태',
@@ -23,6 +25,7 @@ export default {
     pageTitle: '매장 정보',
     employed: '근무 중인 매장이에요.',
     offeredWage: '모집 시급',
+    copyAddress: '주소 복사',
     about: '근무 안내',
     noDescription: '사장님이 아직 소개를 쓰지 않았어요.',
     location: '위치',
@@ -58,8 +61,6 @@ export default {
     share: '공유',
     shareMessage: '당번에서 {{storeName}} 직원으로 등록해 주세요: {{url}} (초대 코드 {{code}})',
     copy: '링크 복사',
-    copied: '링크를 복사했어요',
-    copyFailed: '링크를 복사하지 못했어요. 직접 선택해서 복사해 주세요.',
     revoke: '초대 중지',
     revokeTitle: '초대를 중지할까요?',
     revokeBody: '코드, 링크, QR 코드를 더는 쓸 수 없어요. 이미 신청한 사람은 지원자 목록에 남아요.',

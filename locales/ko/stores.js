@@ -18,7 +18,7 @@ export default {
     descriptionPlaceholder: '하는 일, 필요한 근무 시간, 찾는 사람을 적어 주세요',
     openToApply: '지원 받기',
     openToApplyDetail: '근처 알바생이 매장을 찾아 지원할 수 있어요.',
-    locationSection: '위치',
+    listingSection: '모집 정보',
     address: '주소',
     approximatePin:
       '대략적인 위치예요. GPS 출근은 이 핀에서 거리를 재요. 지도를 누르거나, 매장에서 현재 위치를 사용하거나, 좌표를 붙여 넣어 주세요.',

@@ -137,6 +137,12 @@ describe('importing road addresses', () => {
     );
   });
 
+  test('a file that a spreadsheet saved again is read', async (t) => {
+    const { importContent } = await createImporter(t);
+    const { savedCount } = await importContent(`"${ROAD_ROW.replaceAll('|', '","')}"`);
+    assert.equal(savedCount, 1);
+  });
+
   test('a building is found by its name', async (t) => {
     const { db, importContent } = await createImporter(t);
     await importContent(ROAD_ROW);

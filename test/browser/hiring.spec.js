@@ -79,12 +79,15 @@ test('with location denied, a worker finds by address a store that its owner pla
   await expectNoAxeViolations(workerPage);
 });
 
-test('a signed-in worker asks to join with one tap on an invite link’s page', async ({
+test('a signed-in worker asks to join by code with two taps from Home', async ({
   api,
   openApp,
 }) => {
-  const { url } = await createInvite(api);
-  const page = await openApp(await createWorker(api), { path: url });
+  const { code } = await createInvite(api);
+  const page = await openApp(await createWorker(api));
+  await tapButton(page, /^Join by invite/);
+  await expect(page.getByRole('textbox', { name: 'Invite code' })).toBeFocused();
+  await page.keyboard.type(code.toLowerCase());
   await tapButton(page, 'Ask to join');
   await expect(findText(page, 'Your application is with the owner')).toBeVisible();
 });

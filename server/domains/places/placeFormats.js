@@ -15,7 +15,7 @@ import { toSearchKey } from './searchTokens.js';
 
 export class RowError extends Error {}
 
-const CSV_DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_CSV_COLUMNS = ['name', 'lat', 'lng'];
 
 /** Zero-based columns of the government's entrance file (위치정보요약DB, `entrc_*.txt`). */
@@ -53,7 +53,8 @@ function parseDecimal(columnName, text) {
 }
 
 function parseWholeNumber(columnName, text) {
-  if (!/^\d{1,5}$/.test(text)) throw new RowError(`${columnName} "${text}" is not a whole number`);
+  if (!/^\d{1,5}(\.0+)?$/.test(text))
+    throw new RowError(`${columnName} "${text}" is not a whole number`);
   return Number(text);
 }
 
@@ -75,7 +76,7 @@ function parseCsvRow(columnKeys, cells) {
   }
   const readCell = (columnKey) => cleanCell(cells[columnKeys.indexOf(columnKey)]);
   return {
-    kind: readCell('kind').toLowerCase() || 'place',
+    kind: toSearchKey(readCell('kind')) || 'place',
     name: parseName('name', readCell('name')),
     nameEn: readCell('nameen'),
     region: normalizeRegion(readCell('region')),
@@ -112,7 +113,7 @@ function parseRoadRow(cells) {
 }
 
 function detectCsvFormat(line, lineIndex) {
-  for (const delimiter of CSV_DELIMITERS) {
+  for (const delimiter of DELIMITERS) {
     const columnKeys = line.split(delimiter).map(toSearchKey);
     if (REQUIRED_CSV_COLUMNS.every((columnKey) => columnKeys.includes(columnKey))) {
       return {
@@ -126,9 +127,12 @@ function detectCsvFormat(line, lineIndex) {
 }
 
 function detectRoadFormat(line) {
-  if (line.split('|').length < ROAD_COLUMN_COUNT) return undefined;
+  const delimiter = DELIMITERS.find((option) => line.split(option).length >= ROAD_COLUMN_COUNT);
+  if (!delimiter) return undefined;
+  // In the government's own file a quote is part of a building's name; a re-saved file quotes cells.
+  const quote = delimiter === '|' && !line.startsWith('"') ? false : '"';
   return {
-    parserOptions: { delimiter: '|', quote: false },
+    parserOptions: { delimiter, quote, relax_quotes: true },
     parseRow: parseRoadRow,
     saveRow: saveRoadAddress,
   };

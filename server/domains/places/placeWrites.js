@@ -10,7 +10,7 @@ const RANK_BY_KIND = new Map([
   ['district', 1],
   ['station', 2],
   ['dong', 3],
-  ['legal_dong', 3],
+  ['legaldong', 3],
   ['university', 4],
   ['road', 6],
   ['ri', 7],

@@ -1,5 +1,4 @@
 import { formatInviteCode } from '@dangbeon/rules/invites.js';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,22 +6,18 @@ import QrCode from 'react-native-qrcode-svg';
 import { useRevokeInvite } from '../../api/hiring';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { canShareText, shareText } from '../../device/textSharing';
-import { Button, Card, Column, ConfirmSheet, Row, Text, useToast } from '../ui';
+import { Button, Card, Column, ConfirmSheet, Row, Text } from '../ui';
+import { useCopyText } from './useCopyText';
 
 const QR_SIZE = 200;
 
 export function InviteCard({ invite, storeName }) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const revokeInvite = useRevokeInvite(invite);
   const [isRevoking, setIsRevoking] = useState(false);
   const { url, expiresAt } = invite;
   const code = formatInviteCode(invite.code);
-
-  async function copyLink() {
-    if (await setStringAsync(url)) showToast(t('hiring.invites.copied'));
-    else showToast(t('hiring.invites.copyFailed'), 'bad');
-  }
 
   return (
     <Card>
@@ -57,7 +52,12 @@ export function InviteCard({ invite, storeName }) {
           label={t('hiring.invites.revoke')}
           onPress={() => setIsRevoking(true)}
         />
-        <Button grow variant="tinted" label={t('hiring.invites.copy')} onPress={copyLink} />
+        <Button
+          grow
+          variant="tinted"
+          label={t('hiring.invites.copy')}
+          onPress={() => copyText(url)}
+        />
       </Row>
       {isRevoking && (
         <ConfirmSheet

@@ -16,7 +16,6 @@ function ListingFields({ form }) {
   const customOptions = isCustomCategory ? [{ value: category, label: category }] : [];
   return (
     <>
-      <Field form={form} name="name" icon="storefront-outline" label={t('stores.form.name')} />
       <Field
         form={form}
         name="category"
@@ -81,12 +80,14 @@ export function StoreFields({ form, children }) {
   const { t } = useTranslation();
   return (
     <>
+      {/* The address is near the top, so that its suggestions fit above the keyboard. */}
       <Card>
-        <ListingFields form={form} />
+        <Field form={form} name="name" icon="storefront-outline" label={t('stores.form.name')} />
+        <StoreLocationFields form={form} />
       </Card>
-      <Section title={t('stores.form.locationSection')}>
+      <Section title={t('stores.form.listingSection')}>
         <Card>
-          <StoreLocationFields form={form} />
+          <ListingFields form={form} />
         </Card>
       </Section>
       <Section title={t('stores.form.checkSection')}>

@@ -6,7 +6,17 @@ import { useStore } from '../../api/stores';
 import { EmploymentActions, LastDayNotice } from '../../components/staff/EmploymentActions';
 import { CurrentTerms, TermHistory } from '../../components/staff/MembershipTerms';
 import { useTenureLabel } from '../../components/staff/useTenureLabel';
-import { Avatar, Hero, IconButton, Page, Pill, Row, Scroll, Text } from '../../components/ui';
+import {
+  Avatar,
+  Column,
+  Hero,
+  IconButton,
+  Page,
+  Pill,
+  Row,
+  Scroll,
+  Text,
+} from '../../components/ui';
 import { QueryPage } from '../../components/ui/QueryPage';
 import { useToday } from '../../utils/useNow';
 
@@ -18,9 +28,11 @@ function MemberHero({ membership }) {
     <Hero>
       <Row>
         <Avatar name={name} photoUrl={photoUrl} size={56} />
-        <Text variant="figure" color="onFill">
-          {name}
-        </Text>
+        <Column grow>
+          <Text variant="figure" color="onFill">
+            {name}
+          </Text>
+        </Column>
       </Row>
       <Row gap="sm" wrap>
         {status === 'ended' && <Pill tone="glass" label={t('staff.former')} />}

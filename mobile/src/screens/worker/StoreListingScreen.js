@@ -4,6 +4,7 @@ import { useStore } from '../../api/stores';
 import { ApplicationFooter } from '../../components/hiring/ApplicationFooter';
 import { ApplySheet } from '../../components/hiring/ApplySheet';
 import { ListingHero } from '../../components/hiring/ListingHero';
+import { useCopyText } from '../../components/hiring/useCopyText';
 import { StoreMap } from '../../components/map/StoreMap';
 import { MinimumWageNotice } from '../../components/staff/TermFields';
 import {
@@ -24,6 +25,7 @@ const NEIGHBOURHOOD_RADIUS_M = 300;
 function StoreListing({ store }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const copyText = useCopyText();
   const [isApplying, setIsApplying] = useState(false);
   const footer = (
     <ApplicationFooter storeId={store.id}>
@@ -54,6 +56,12 @@ function StoreListing({ store }) {
         </Section>
         <Section title={t('hiring.apply.location')}>
           <StoreMap center={store} viewRadiusM={NEIGHBOURHOOD_RADIUS_M} />
+          <Button
+            variant="tinted"
+            icon="copy-outline"
+            label={t('hiring.apply.copyAddress')}
+            onPress={() => copyText(store.address)}
+          />
         </Section>
       </Scroll>
       {isApplying && <ApplySheet store={store} onClose={() => setIsApplying(false)} />}
