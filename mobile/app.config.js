@@ -94,11 +94,10 @@ module.exports = {
     allowBackup: false,
     // Without it, Android 12 and later can delay a shift reminder. The plugins declare the rest.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // Expo's template declares these. The system photo picker needs no storage permission.
+    // Expo's template declares these. WRITE_EXTERNAL_STORAGE stays: Android 9 needs it to take a photo.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: serverHosts.map((host) => ({
       action: 'VIEW',

@@ -154,3 +154,15 @@ test('a checkpoint that a backup blocks is repeated by the next run', async (t) 
   await api.clock.set(api.clock.now());
   assert.deepEqual(await findStoredValues([WORKER.email]), []);
 });
+
+test('a large database is rebuilt at night, not during the day', async (t) => {
+  const api = await startTestApi(t);
+  const { db } = api.context;
+  await db.write(() => db.run('CREATE TABLE padding AS SELECT zeroblob(33 * 1024 * 1024)'));
+  const vacuum = t.mock.method(db, 'vacuum');
+  await eraseAccount(api, await createWorker(api));
+  assert.equal(vacuum.mock.callCount(), 0);
+  await api.clock.set('2027-04-08T04:05:00+09:00');
+  await api.clock.set('2027-04-08T04:06:00+09:00');
+  assert.equal(vacuum.mock.callCount(), 1);
+});

@@ -1,7 +1,12 @@
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../live/events.js';
-import { findUser, hasRoleSpecificRows, releasePushToken, updateUser } from './queries.js';
+import {
+  findUser,
+  hasRoleSpecificRows,
+  releasePushToken,
+  updateProfileColumns,
+} from './queries.js';
 
 export function editProfile(context, userId, changes) {
   const { db, clock } = context;
@@ -16,6 +21,6 @@ export function editProfile(context, userId, changes) {
     // A token identifies a device, so the device's previous user must stop receiving pushes on it.
     if (changes.pushToken) releasePushToken(db, changes.pushToken);
     publishEvent(context, [userId], 'user.changed', { userId });
-    return updateUser(db, { ...user, ...changes });
+    return updateProfileColumns(db, { ...user, ...changes });
   });
 }

@@ -14,7 +14,7 @@ export function insertUser(db, user) {
   );
 }
 
-export function updateUser(db, user) {
+export function updateProfileColumns(db, user) {
   return db.get(
     `UPDATE users
      SET role = :role, name = :name, birthDate = :birthDate, pushToken = :pushToken,

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useCheckQueue } from '../../store/CheckQueueProvider';
 import { useSession } from '../../store/SessionProvider';
+import { Notice } from '../ui';
 import { ConfirmButton } from './ConfirmButton';
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const { signOut } = useSession();
+  const unsentCount = useCheckQueue().waiting.length;
   return (
     <ConfirmButton
       icon="log-out-outline"
@@ -12,6 +15,13 @@ export function SignOutButton() {
       title={t('account.signOut.title')}
       message={t('account.signOut.message')}
       onConfirm={signOut}
-    />
+    >
+      {unsentCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('account.signOut.unsentChecks', { count: unsentCount })}
+        />
+      )}
+    </ConfirmButton>
   );
 }
