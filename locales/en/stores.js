@@ -1,4 +1,5 @@
 export default {
+  workplaces: 'My stores',
   category: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -1,4 +1,5 @@
 export default {
+  workplaces: '내 매장',
   category: {
     cafe: '카페',
     restaurant: '음식점',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { closePayroll } from '../support/payroll.js';
 import {
   addPublishedShift,
   createOwner,
@@ -77,6 +78,15 @@ describe('changing terms', () => {
     const { api, owner, worker, path } = await createEmployment(t);
     await owner.patch(path, { insurance: 'withholding3_3' });
     assert.equal(listPushes(api, worker).at(-1).body, 'Cafe Moa withholds 3.3% from Mar 8, 2027.');
+  });
+
+  test('a raise cannot reach into a closed pay period', async (t) => {
+    const employment = await createEmployment(t);
+    await workShift(employment);
+    await employment.api.clock.set('2027-04-01T09:00:00+09:00');
+    await closePayroll(employment);
+    const raise = { hourlyWage: 12_000, effectiveFrom: '2027-03-31' };
+    await assert.rejects(employment.owner.patch(employment.path, raise), { status: 409 });
   });
 
   test('the start date cannot pass a shift', async (t) => {
