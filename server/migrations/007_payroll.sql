@@ -62,7 +62,8 @@ CREATE TABLE payslips (
   -- Set by reopening. The worker keeps a withdrawn payslip as evidence.
   withdrawnAt INTEGER,
   -- Amounts and their formulas' operands as of closing. It holds no names and no free text.
-  statement TEXT NOT NULL CHECK (json_valid(statement))
+  statement TEXT NOT NULL CHECK (json_valid(statement)),
+  gross INTEGER NOT NULL AS (statement ->> 'gross') STORED
 ) STRICT;
 CREATE UNIQUE INDEX oneValidPayslip ON payslips (membershipId, fromDate) WHERE withdrawnAt IS NULL;
 CREATE INDEX payslipsByStore ON payslips (storeId, fromDate);

@@ -11,6 +11,11 @@ export function listAdjustments(db, membershipId, { from, to }) {
   );
 }
 
+export function hasAdjustments(db, storeId, { from, to }) {
+  const sql = 'SELECT 1 FROM payAdjustments WHERE storeId = ? AND date BETWEEN ? AND ?';
+  return db.get(sql, storeId, from, to) !== undefined;
+}
+
 export function insertAdjustment(db, adjustment) {
   return db.get(
     `INSERT INTO payAdjustments (id, storeId, membershipId, date, kind, name, amount, createdAt)

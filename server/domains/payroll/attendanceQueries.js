@@ -1,4 +1,10 @@
-/** Reads the records, shifts and requests of a store's pay period. Each row has the worker's `name`. */
+/** Queries on the records, shifts and requests of a store's pay period. A null `workerId` means all. */
+
+export function hasWorkedRecords(db, storeId, { from, to }) {
+  const sql =
+    "SELECT 1 FROM attendance WHERE storeId = ? AND date BETWEEN ? AND ? AND state <> 'absent'";
+  return db.get(sql, storeId, from, to) !== undefined;
+}
 
 export function listPeriodRecords(db, storeId, { from, to }, workerId = null) {
   return db

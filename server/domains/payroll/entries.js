@@ -1,7 +1,7 @@
 import { calculatePayrollStatement } from '@dangbeon/rules/payroll.js';
 import { getRatesOn } from '@dangbeon/rules/rates.js';
 import { listStoreMemberships } from '../memberships/queries.js';
-import { getMembershipStatement, isStatementRelevant } from '../pay/statements.js';
+import { createStatementLoader, isStatementRelevant } from '../pay/statements.js';
 import { findClosedPeriod } from '../periods/queries.js';
 import { listAdjustments } from './adjustmentQueries.js';
 import { listValidPayslips } from './payslipQueries.js';
@@ -19,8 +19,7 @@ import { listValidPayslips } from './payslipQueries.js';
  */
 
 /** Returns null for a membership without employment, pay or adjustments in `period`. */
-function calculateEntry(context, membership, period) {
-  const payStatement = getMembershipStatement(context, membership, period);
+function calculateEntry(context, period, membership, payStatement) {
   const adjustments = listAdjustments(context.db, membership.id, period);
   const isRelevant = isStatementRelevant({ membership, statement: payStatement });
   if (!isRelevant && adjustments.length === 0) return null;
@@ -47,8 +46,9 @@ export function listPayrollEntries(context, storeId, period, workerId = null) {
     const payslips = listValidPayslips(db, storeId, period.from, workerId);
     return payslips.map((payslip) => ({ ...payslip, payslipId: payslip.id }));
   }
+  const loadStatement = createStatementLoader(context, storeId, period);
   return listStoreMemberships(db, storeId)
     .filter((membership) => workerId === null || membership.workerId === workerId)
-    .map((membership) => calculateEntry(context, membership, period))
+    .map((membership) => calculateEntry(context, period, membership, loadStatement(membership)))
     .filter((entry) => entry !== null);
 }

@@ -36,6 +36,16 @@ export function listValidPayslips(db, storeId, from, workerId = null) {
     .map((row) => deserializePayslip(db, row));
 }
 
+/** Equals the sum over `listValidPayslips`, without parsing each statement. */
+export function sumPayslipGross(db, storeId, from) {
+  return db.get(
+    `SELECT coalesce(sum(gross), 0) AS gross FROM payslips
+     WHERE storeId = ? AND fromDate = ? AND withdrawnAt IS NULL`,
+    storeId,
+    from,
+  ).gross;
+}
+
 export function findLatestWithdrawnPayslip(db, { workerId, membershipId, from }) {
   const row = db.get(
     `${SELECT_PAYSLIPS}

@@ -3,9 +3,16 @@ import { addDays, DAY_MS, toKoreanDate } from '@dangbeon/rules/time.js';
 import { assertFound } from '../../http/ApiError.js';
 import { getStorePayPeriod } from '../pay/statements.js';
 import { findClosedPeriod, listPeriodEvents } from '../periods/queries.js';
-import { listPeriodEdits, listPeriodRecords, listUnpaidRecords } from './attendanceQueries.js';
+import { hasAdjustments } from './adjustmentQueries.js';
+import {
+  hasWorkedRecords,
+  listPeriodEdits,
+  listPeriodRecords,
+  listUnpaidRecords,
+} from './attendanceQueries.js';
 import { getPeriodStatus, listClosingBlockers } from './closing.js';
 import { listPayrollEntries } from './entries.js';
+import { sumPayslipGross } from './payslipQueries.js';
 import { toEntryView, toEventView, toPayeeView, toUnpaidRecordView } from './views.js';
 
 const COST_PERIOD_COUNT = 6;
@@ -13,11 +20,10 @@ const COST_PERIOD_COUNT = 6;
 /** After closing, the owner still needs the amounts for the bank transfers. */
 const TRANSFER_DURATION_MS = 3 * DAY_MS;
 
-function isPaymentDue(context, storeId, period) {
-  const closedPeriod = findClosedPeriod(context.db, storeId, period.from);
-  if (closedPeriod) return context.clock.now() - closedPeriod.closedAt < TRANSFER_DURATION_MS;
-  const entries = listPayrollEntries(context, storeId, period);
-  return entries.some((entry) => requiresPayslip(entry.statement));
+function isPaymentDue({ db, clock }, storeId, period) {
+  const closedPeriod = findClosedPeriod(db, storeId, period.from);
+  if (closedPeriod) return clock.now() - closedPeriod.closedAt < TRANSFER_DURATION_MS;
+  return hasWorkedRecords(db, storeId, period) || hasAdjustments(db, storeId, period);
 }
 
 /** Without `date`, returns the previous period while its payment is due, and else the current one. */
@@ -69,17 +75,24 @@ export function getMembershipReport(context, store, period, membership) {
   return { ...heading, ...toPayeeView(entry), statement: entry.statement };
 }
 
+function sumGross(context, storeId, period) {
+  const { db } = context;
+  if (findClosedPeriod(db, storeId, period.from)) return sumPayslipGross(db, storeId, period.from);
+  const entries = listPayrollEntries(context, storeId, period);
+  return sumPayrollStatements(entries.map((entry) => entry.statement)).gross;
+}
+
 /** Lists the gross pay of `lastPeriod` and the periods before it, oldest first. */
 export function listLabourCosts(context, storeId, lastPeriod) {
   const periods = [lastPeriod];
   while (periods.length < COST_PERIOD_COUNT) {
     periods.unshift(getStorePayPeriod(context.db, storeId, addDays(periods[0].from, -1)));
   }
-  return periods.map((period) => {
-    const entries = listPayrollEntries(context, storeId, period);
-    const { minutes, gross } = sumPayrollStatements(entries.map((entry) => entry.statement));
-    return { from: period.from, to: period.to, minutes, gross };
-  });
+  return periods.map(({ from, to }) => ({
+    from,
+    to,
+    gross: sumGross(context, storeId, { from, to }),
+  }));
 }
 
 export function loadWorkbookContent(context, store, period, workerId) {

@@ -9,8 +9,7 @@ import {
   removeAdjustment,
 } from './adjustments.js';
 import { closePeriod, reopenPeriod } from './closing.js';
-import { createPayslipPdf } from './documents/payslipPdf.js';
-import { createWorkbook } from './documents/workbook.js';
+import { renderDocument } from './documents/renderDocument.js';
 import { getPayslipPage, getReadablePayslip } from './payslips.js';
 import * as reports from './reports.js';
 import { toAdjustmentView, toPayslipView } from './views.js';
@@ -31,6 +30,11 @@ function sendOwnerReport({ context, store }, res, date) {
   res.json(reports.getPayrollReport(context, store, period, null));
 }
 
+async function sendDocument(req, res, kind, content) {
+  const { fileName, bytes } = await renderDocument(kind, content, getRequestLanguage(req));
+  res.attachment(fileName).send(bytes);
+}
+
 router.get('/stores/:storeId/payroll', requireCurrentOrFormerMember, (req, res) => {
   const period = getRequestedPeriod(req, req.store);
   res.json(reports.getPayrollReport(req.context, req.store, period, getWorkerFilter(req)));
@@ -44,8 +48,7 @@ router.get('/stores/:storeId/payroll/costs', requireStoreOwner, (req, res) => {
 router.get('/stores/:storeId/payroll/workbook', requireCurrentOrFormerMember, async (req, res) => {
   const period = getRequestedPeriod(req, req.store);
   const content = reports.loadWorkbookContent(req.context, req.store, period, getWorkerFilter(req));
-  const { fileName, bytes } = await createWorkbook(content, getRequestLanguage(req));
-  res.attachment(fileName).send(bytes);
+  await sendDocument(req, res, 'workbook', content);
 });
 
 router.post('/stores/:storeId/payroll/close', requireStoreOwner, async (req, res) => {
@@ -94,6 +97,5 @@ router.get('/payslips/:payslipId', (req, res) => {
 
 router.get('/payslips/:payslipId/pdf', async (req, res) => {
   const payslip = getReadablePayslip(req.context.db, req.params.payslipId, req.user.id);
-  const { fileName, bytes } = await createPayslipPdf(payslip, getRequestLanguage(req));
-  res.attachment(fileName).send(bytes);
+  await sendDocument(req, res, 'payslipPdf', payslip);
 });

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { formatsByLanguage, getTranslator } from '@dangbeon/locales';
 import { listWorkFigureRows } from '@dangbeon/locales/payslipText.js';
 import { toKoreanDate } from '@dangbeon/rules/time.js';
+import PdfDocument from 'pdfkit';
 import { COLORS } from './colors.js';
 import { buildFileName } from './fileName.js';
 import { listPayslipTables } from './payslipTables.js';
@@ -75,8 +76,6 @@ function drawFootnote({ pdf, t }, { id, issuedAt }) {
 
 /** @returns {Promise<{ fileName: string, bytes: Buffer }>} */
 export async function createPayslipPdf(payslip, language) {
-  // Loading pdfkit on first use keeps it out of the server's start-up time and idle memory.
-  const { default: PdfDocument } = await import('pdfkit');
   const t = getTranslator(language);
   const { statement, name, from, issuedAt } = payslip;
   const title = t('payroll.payslip.title');
