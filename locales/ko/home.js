@@ -1,5 +1,5 @@
 export default {
-  greeting: '사장님, 오늘도 반가워요',
+  greeting: '오늘도 반가워요',
   storesTitle: '내 매장',
   createStore: '매장 만들기',
   emptyTitle: '첫 매장을 등록해 보세요',

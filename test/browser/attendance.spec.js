@@ -30,6 +30,17 @@ test('the board shows a no-show as overdue without any event', async ({ api, ope
   await expect(findText(page, 'Overdue')).toBeVisible();
 });
 
+test('the board catches up on a check that it missed while offline', async ({ api, openApp }) => {
+  const workplace = await createScheduledWorkplace(api);
+  const page = await openApp(workplace.owner, { path: workplace.storePath });
+  await expect(findText(page, 'Not yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(findText(page, /^Offline/)).toBeVisible();
+  await sendCheckAt(workplace, 'in', '09:00');
+  await page.context().setOffline(false);
+  await expect(findButton(page, /Kim Minsu.*Working/)).toBeVisible();
+});
+
 test('the header scrolls past a long board to the tiles', async ({ api, openApp }) => {
   const workplace = await createScheduledWorkplace(api);
   await Promise.all(Array.from({ length: 11 }, () => addColleague(workplace)));
@@ -68,8 +79,10 @@ test('an edit needs a reason, and uses Korean times in any zone', async ({ api, 
 
 test('the owner adds a record and voids it', async ({ api, openApp }) => {
   const workplace = await createScheduledWorkplace(api);
-  await setTime(workplace, '16:00');
+  await setTime(workplace, '16:00', '2027-03-20');
   const page = await openApp(workplace.owner, { path: `${workplace.storePath}/records` });
+  await tapButton(page, 'Choose a date');
+  await page.getByRole('radio', { name: 'Mon, Mar 8' }).click();
   await tapButton(page, 'Add a record');
   await page.getByRole('radio', { name: 'Kim Minsu' }).click();
   await fillField(page, 'Check-in', '9');

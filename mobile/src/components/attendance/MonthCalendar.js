@@ -104,16 +104,16 @@ export function MonthCalendar({ monthStart, selectedDate, getMark, onMonthChange
 
 const useStyles = createThemedStyles((colors) => ({
   // The grid reaches into its parent's padding, so that seven columns stay wide enough to tap.
-  grid: { gap: SPACE.xs, marginHorizontal: -SPACE.md },
+  grid: { marginHorizontal: -SPACE.md },
   week: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
   day: {
-    minHeight: SIZE.field,
+    minHeight: SIZE.largeButton,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,
   },
   today: { backgroundColor: colors.actionFill },
   selected: { backgroundColor: colors.actionSolid },
-  mark: { height: MARK_SIZE + SPACE.xxs },
+  mark: { position: 'absolute', bottom: SPACE.xxs },
 }));

@@ -17,10 +17,6 @@ export function RecordSummary({ record }) {
       label: t('attendance.fields.checkOut'),
       value: checkOut ? formatEndTime(t, checkIn, checkOut) : EMPTY_FIGURE,
     },
-    {
-      label: t('attendance.counts.worked'),
-      value: checkOut ? formats.duration(record.minutes) : EMPTY_FIGURE,
-    },
   ];
   const shiftText = shiftStartAt
     ? formatTimeRange(t, shiftStartAt, shiftEndAt)
@@ -36,11 +32,19 @@ export function RecordSummary({ record }) {
           </Text>
         </Column>
         <RecordPills record={record} />
-        <HeroFigures variant="amount" figures={figures} />
+        <HeroFigures variant="header" figures={figures} />
       </Hero>
       <RowGroup>
         <ListRow icon="calendar" title={t('attendance.record.scheduled')} detail={shiftText} />
         <ListRow icon="cafe" title={t('attendance.fields.breakMin')} detail={breakText} />
+        {checkOut !== null && (
+          <ListRow
+            icon="time"
+            tone="good"
+            title={t('attendance.counts.worked')}
+            detail={formats.duration(record.minutes)}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -9,7 +9,16 @@ import { FlaggedNotice } from '../../components/attendance/FlaggedNotice';
 import { RecordCard } from '../../components/attendance/RecordCard';
 import { RecordTotals } from '../../components/attendance/RecordTotals';
 import { useDateParam } from '../../components/attendance/useDateParam';
-import { Button, IconButton, Page, QueryList, StateMessage, Stepper } from '../../components/ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  Page,
+  QueryList,
+  Row,
+  StateMessage,
+  Stepper,
+} from '../../components/ui';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 
@@ -31,14 +40,23 @@ export function StoreRecordsScreen({ route }) {
 
   const header = (
     <>
-      <Stepper
-        title={formats.day(date)}
-        caption={date === today ? t('common.today') : null}
-        previousLabel={t('attendance.records.previousDay')}
-        nextLabel={t('attendance.records.nextDay')}
-        onPrevious={() => setDate(addDays(date, -1))}
-        onNext={() => setDate(addDays(date, 1))}
-      />
+      <Row gap="xs">
+        <Column grow>
+          <Stepper
+            title={formats.day(date)}
+            caption={date === today ? t('common.today') : null}
+            previousLabel={t('attendance.records.previousDay')}
+            nextLabel={t('attendance.records.nextDay')}
+            onPrevious={() => setDate(addDays(date, -1))}
+            onNext={() => setDate(addDays(date, 1))}
+          />
+        </Column>
+        <IconButton
+          icon="calendar-outline"
+          label={t('attendance.records.chooseDate')}
+          onPress={() => setSheetName('date')}
+        />
+      </Row>
       {records.data?.items.length > 0 && (
         <RecordTotals records={records.data.items} firstCount="people" />
       )}
@@ -49,13 +67,6 @@ export function StoreRecordsScreen({ route }) {
     <Page
       title={t('attendance.records.title')}
       overline={store?.name}
-      actions={
-        <IconButton
-          icon="calendar-outline"
-          label={t('attendance.records.chooseDate')}
-          onPress={() => setSheetName('date')}
-        />
-      }
       footer={
         <Button
           icon="add"
