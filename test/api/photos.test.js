@@ -12,7 +12,13 @@ import {
   postText,
   putProfilePhoto,
 } from '../support/messenger.js';
-import { addColleague, createWorker, createWorkplace, startTestApi } from '../support/scenario.js';
+import {
+  addColleague,
+  addPublishedShift,
+  createWorker,
+  createWorkplace,
+  startTestApi,
+} from '../support/scenario.js';
 
 async function startTeam(t) {
   const workplace = await createWorkplace(await startTestApi(t));
@@ -102,6 +108,16 @@ test('former colleagues with a shared chat can see a profile photo', async (t) =
   await postText(team.colleague, team.direct.id, 'Hello');
   await endEmployment(team);
   assert.equal(await getPhotoStatus(team.worker, await addProfilePhoto(team.colleague)), 200);
+});
+
+test('former colleagues with a shared request can see a profile photo', async (t) => {
+  const team = await startTeam(t);
+  const { store, worker, colleague } = team;
+  const shift = await addPublishedShift(team);
+  const payload = { shiftId: shift.id };
+  await worker.post('/requests', { storeId: store.id, type: 'swap', toId: colleague.id, payload });
+  await endEmployment(team);
+  assert.equal(await getPhotoStatus(worker, await addProfilePhoto(colleague)), 200);
 });
 
 test('replacing a profile photo deletes the previous file', async (t) => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import { syncNotifications } from '../store/backgroundNotifications';
 import { defineBackgroundSync } from './backgroundSync';
+import { geofence } from './geofence';
 import { location } from './location';
 import { createNetworkServices } from './network';
 import { createPushGateway } from './pushGateway';
@@ -19,6 +20,7 @@ export function createDeviceServices(serverUrl) {
     storage: AsyncStorage,
     tokenStorage,
     location,
+    geofence,
     push: createPushGateway(AsyncStorage),
     ...createNetworkServices(serverUrl),
   };

@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../live/events.js';
-import { notifyUser } from '../notifications/notifyUser.js';
+import { notifyUsers } from '../notifications/notifyUser.js';
 import { retainPhoto, storePhoto } from '../photos/storage.js';
 import { assertCanPost, getReadableChannel, isSupportReply, listReaderIds } from './access.js';
 import { allocateSequence } from './channelQueries.js';
@@ -40,9 +40,11 @@ function announceMessage(context, channel, message) {
     link: `/channels/${channel.id}`,
     collapseKey: channel.id,
   };
-  for (const userId of readerIds) {
-    if (userId !== message.senderId) notifyUser(context, { ...notification, userId });
-  }
+  notifyUsers(
+    context,
+    readerIds.filter((userId) => userId !== message.senderId),
+    notification,
+  );
 }
 
 /**

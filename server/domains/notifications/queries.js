@@ -1,19 +1,25 @@
-/** Returns the new notification's id. */
-export function insertNotification(db, notification) {
-  return db.run(
+/** Inserts one row per user, skipping erased accounts, and returns each row's `id` and `userId`. */
+export function insertNotifications(db, userIds, notification) {
+  return db.all(
     `INSERT OR REPLACE INTO notifications
        (userId, actorId, type, params, link, collapseKey, createdAt)
-     VALUES (:userId, :actorId, :type, :params, :link, :collapseKey, :createdAt)`,
-    { ...notification, params: JSON.stringify(notification.params) },
-  ).lastInsertRowid;
+     SELECT id, :actorId, :type, :params, :link, :collapseKey, :createdAt FROM users
+     WHERE id IN (SELECT value FROM json_each(:userIds)) AND erasedAt IS NULL
+     RETURNING id, userId`,
+    {
+      ...notification,
+      userIds: JSON.stringify(userIds),
+      params: JSON.stringify(notification.params),
+    },
+  );
 }
 
-export function findRecipient(db, userId, category) {
+/** Returns undefined if the user has no push token or has switched `category` off. */
+export function findPushRecipient(db, userId, category) {
   return db.get(
-    `SELECT pushToken, language,
-            EXISTS (SELECT 1 FROM mutedCategories WHERE userId = :userId AND category = :category)
-              AS isMuted
-     FROM users WHERE id = :userId AND erasedAt IS NULL`,
+    `SELECT pushToken, language FROM users
+     WHERE id = :userId AND pushToken IS NOT NULL
+       AND NOT EXISTS (SELECT 1 FROM mutedCategories WHERE userId = :userId AND category = :category)`,
     { userId, category },
   );
 }

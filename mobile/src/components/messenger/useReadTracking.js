@@ -1,15 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { reportUnexpectedError } from '../../api/errors';
 import { useMarkChannelRead } from '../../api/messenger';
 import { reportError } from '../../device/errorReporting';
 import { useServices } from '../../device/ServicesContext';
 import { useIsOnline } from '../../store/connectivity';
 import { visibleChannelId } from '../../store/visibleChannel';
+import { createSerialQueue } from '../../utils/serialQueue';
 
-/** A burst of messages is marked as read with one request. */
-const MARK_READ_DELAY_MS = 300;
+/** Sends one request at a time, and only for the highest sequence of a burst. */
+function createReadReporter(markRead) {
+  const enqueue = createSerialQueue();
+  let latestSequence = 0;
+  let reportedSequence = 0;
+
+  async function sendLatestSequence() {
+    const sequence = latestSequence;
+    if (sequence <= reportedSequence) return;
+    await markRead(sequence);
+    reportedSequence = sequence;
+  }
+
+  return function reportRead(sequence) {
+    latestSequence = sequence;
+    return enqueue(sendLatestSequence);
+  };
+}
 
 function useIsAppActive() {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
@@ -25,6 +42,7 @@ export function useReadTracking({ channel, syncedSequence, isAtEnd }) {
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
   const markRead = useMarkChannelRead(channel.id);
+  const reportRead = useMemo(() => createReadReporter(markRead), [markRead]);
   const isVisible = isFocused && isAppActive && isAtEnd;
   const needsReadMark = isVisible && isOnline && channel.unread > 0 && syncedSequence !== null;
 
@@ -36,9 +54,6 @@ export function useReadTracking({ channel, syncedSequence, isAtEnd }) {
   }, [push, channel.id, isVisible]);
 
   useEffect(() => {
-    if (!needsReadMark) return undefined;
-    const sendReadMark = () => markRead(syncedSequence).catch(reportUnexpectedError);
-    const timer = setTimeout(sendReadMark, MARK_READ_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [markRead, needsReadMark, syncedSequence]);
+    if (needsReadMark) reportRead(syncedSequence).catch(reportUnexpectedError);
+  }, [reportRead, needsReadMark, syncedSequence]);
 }

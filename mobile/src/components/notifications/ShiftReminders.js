@@ -1,24 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../api/hooks';
+import { useDutyQuery } from '../../api/checks';
 import { useNotificationSettings, usePushRegistration } from '../../api/notifications';
 import { reportError } from '../../device/errorReporting';
 import { useServices } from '../../device/ServicesContext';
 import { scheduleShiftReminders } from '../../store/shiftReminders';
-
-const DUTY_EVENTS = [
-  'shift.changed',
-  'shift.published',
-  'attendance.changed',
-  'membership.changed',
-];
 
 /** Schedules reminders on the phone, so that they fire while the app is closed or offline. */
 export function ShiftReminders() {
   const { t } = useTranslation();
   const { push } = useServices();
   const isGranted = usePushRegistration().permission === 'granted';
-  const duty = useApiQuery('/me/duty', { refreshOn: DUTY_EVENTS }).data;
+  const duty = useDutyQuery().data;
   const settings = useNotificationSettings().data;
 
   useEffect(() => {
