@@ -6,10 +6,10 @@ export default {
     links: {
       find: 'Find Stores',
       applications: 'My applications',
-      join: 'Join with an invite code',
+      join: 'Join by invite',
       requests: 'Requests',
-      records: 'Attendance Records',
-      availability: 'Availability',
+      records: 'My records',
+      availability: 'My availability',
       pay: 'Expected Pay',
       payslips: 'Payslips',
       calculator: 'Calculator',
@@ -33,7 +33,7 @@ export default {
   },
   profile: {
     title: 'Profile',
-    nameHint: 'The people you work with see this name, and payslips carry it.',
+    nameHint: 'Shown to people you work with, and on payslips.',
     role: 'Role',
   },
   language: {
