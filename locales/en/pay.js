@@ -2,7 +2,7 @@ export default {
   title: 'Expected Pay',
   dateRange: '{{from, monthDay}} – {{to, monthDay}}',
   payDate: 'Payday {{date, date}}',
-  mixedPeriods: 'Periods that include {{date, monthDay}}',
+  mixedPeriods: 'Periods on {{date, monthDay}}',
   mixedPeriodsCaption: 'Each store has its own payday',
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',

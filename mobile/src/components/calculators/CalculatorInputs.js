@@ -49,13 +49,14 @@ function EstimateButton({ form, recordedPay, coverage }) {
 }
 
 /** The fields of a `useCalculatorForm` form. `coverage` is given when `inputs` came from records. */
-export function CalculatorInputs({ form, kind, inputs, coverage }) {
+export function CalculatorInputs({ form, kind, inputs, coverage, lastDayNotice }) {
   return (
     <>
       {coverage && <CoverageNotice coverage={coverage} />}
       {listCalculatorFields(kind, inputs).map((field) => (
         <Fragment key={field.name}>
           <InputField form={form} field={field} />
+          {field.name === 'lastDay' && lastDayNotice}
           {field.name === 'unrecordedPay' && coverage?.recorded && (
             <EstimateButton form={form} recordedPay={inputs.threeMonthPay} coverage={coverage} />
           )}

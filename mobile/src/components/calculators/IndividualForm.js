@@ -38,12 +38,18 @@ function CalculatorForm({ kind, prefill: { membershipId, inputs, coverage }, onR
   }
 
   const form = useCalculatorForm({ kind, inputs, onSubmit: calculateAndOpen });
+  const refillNotice = coverage && (
+    <RefillNotice form={form} prefilledLastDay={inputs.lastDay} onRefill={onRefill} />
+  );
   return (
     <>
-      <CalculatorInputs form={form} kind={kind} inputs={inputs} coverage={coverage} />
-      {coverage && (
-        <RefillNotice form={form} prefilledLastDay={inputs.lastDay} onRefill={onRefill} />
-      )}
+      <CalculatorInputs
+        form={form}
+        kind={kind}
+        inputs={inputs}
+        coverage={coverage}
+        lastDayNotice={refillNotice}
+      />
       <Notice tone="bad" message={form.errorMessage} />
       <Button
         large

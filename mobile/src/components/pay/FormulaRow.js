@@ -15,6 +15,7 @@ export function FormulaRow({
   formulas = [],
   isTotal,
   onPress,
+  children,
 }) {
   const Container = onPress ? Touchable : View;
   return (
@@ -39,6 +40,7 @@ export function FormulaRow({
             {onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
           </Row>
         )}
+        {children}
       </Column>
     </Container>
   );

@@ -3,8 +3,9 @@ import { countLineMinutes } from '@dangbeon/rules/pay/lines.js';
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
-import { ListRow, Notice, Pill, Row, RowGroup, Sheet, Text } from '../ui';
+import { Notice, Pill, Row, RowGroup, Sheet, Text } from '../ui';
 import { AllowanceWeeks } from './AllowanceWeeks';
+import { FormulaRow } from './FormulaRow';
 import { LineRow } from './PayRows';
 
 function describeEntry(t, entry, showsWage) {
@@ -24,10 +25,10 @@ function EntryRow({ lineKey, entry, showsWage, onOpenRecord }) {
   const formats = useFormats();
   const isToCome = entry.status !== 'closed';
   return (
-    <ListRow
+    <FormulaRow
       title={formats.day(entry.date)}
-      detail={describeEntry(t, entry, showsWage)}
-      trailing={<Text variant="amount">{formats.duration(countLineMinutes(lineKey, entry))}</Text>}
+      value={formats.duration(countLineMinutes(lineKey, entry))}
+      formulas={[describeEntry(t, entry, showsWage)]}
       onPress={entry.attendanceId ? () => onOpenRecord(entry.attendanceId) : undefined}
     >
       {(isToCome || entry.isFlagged) && (
@@ -36,7 +37,7 @@ function EntryRow({ lineKey, entry, showsWage, onOpenRecord }) {
           {entry.isFlagged && <Pill tone="warning" label={t('pay.entries.flagged')} />}
         </Row>
       )}
-    </ListRow>
+    </FormulaRow>
   );
 }
 

@@ -8,6 +8,7 @@ import {
   WorkerCalculator,
 } from '../../components/calculators/IndividualCalculator';
 import { ManualForm } from '../../components/calculators/IndividualForm';
+import { KindSelect } from '../../components/calculators/KindSelect';
 import { StoreCalculator } from '../../components/calculators/StoreCalculator';
 import { ChipSelect, IconButton, Page, QueryView, Scroll, Segments } from '../../components/ui';
 
@@ -76,15 +77,7 @@ export function CalculatorScreen({ navigation, route: { params = {} } }) {
   const kind = resolveOption(CALCULATION_KINDS, params.kind);
 
   const kindSelect = (
-    <Segments
-      label={t('calculators.kind')}
-      options={CALCULATION_KINDS.map((value) => ({
-        value,
-        label: t(`calculators.kinds.${value}`),
-      }))}
-      value={kind}
-      onChange={(value) => navigation.setParams({ kind: value })}
-    />
+    <KindSelect value={kind} onChange={(value) => navigation.setParams({ kind: value })} />
   );
   const savedButton = (
     <IconButton
