@@ -42,10 +42,10 @@ export function listShiftOutcomes(shifts, records, now) {
   });
 }
 
-/** Unscheduled work has no scheduled end, so it counts up to `now`. */
-function getExpectedEnd(openRecord, outcomes, now) {
-  const scheduledEnd = outcomes.find(({ shift }) => shift.id === openRecord.shiftId)?.shift.endAt;
-  return Math.max(openRecord.checkIn, scheduledEnd ?? now);
+/** An open record counts up to its scheduled end, or up to `now` for unscheduled work. */
+function getExpectedEnd(record, outcomes, now) {
+  const scheduledEnd = outcomes.find(({ shift }) => shift.id === record.shiftId)?.shift.endAt;
+  return Math.max(record.checkIn, scheduledEnd ?? now);
 }
 
 function toRecordedWork(record, endAt) {

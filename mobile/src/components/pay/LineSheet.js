@@ -66,7 +66,7 @@ export function LineSheet({ statement, line, onClose }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
 
-  function openRecord(attendanceId) {
+  function navigateToRecord(attendanceId) {
     onClose();
     linkTo(`/records/${attendanceId}`);
   }
@@ -78,7 +78,11 @@ export function LineSheet({ statement, line, onClose }) {
       {line.key === 'weeklyAllowance' ? (
         <AllowanceWeeks weeks={statement.weeks} />
       ) : (
-        <LineEntries lineKey={line.key} entries={statement.entries} onOpenRecord={openRecord} />
+        <LineEntries
+          lineKey={line.key}
+          entries={statement.entries}
+          onOpenRecord={navigateToRecord}
+        />
       )}
     </Sheet>
   );

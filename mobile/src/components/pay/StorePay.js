@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PeriodAdjustments } from '../payroll/PeriodAdjustments';
+import { WorkbookButton } from '../payroll/WorkbookButton';
 import { Section } from '../ui';
 import { AllowanceWeeks } from './AllowanceWeeks';
 import { PayHero } from './PayHero';
@@ -20,6 +22,7 @@ export function StorePay({ store }) {
   return (
     <>
       <PayHero earned={store.earned} expected={store.expected} />
+      <PeriodAdjustments storeId={store.storeId} date={store.from} />
       {statements.map((statement) => (
         <Fragment key={statement.membershipId}>
           <StatementNotices statement={statement} period={store} />
@@ -32,6 +35,7 @@ export function StorePay({ store }) {
           <AllowanceWeeks weeks={statement.weeks} />
         </Section>
       ))}
+      <WorkbookButton storeId={store.storeId} date={store.from} />
       <PayFootnotes store={store} />
     </>
   );
