@@ -65,7 +65,7 @@ test('an open record blocks closing', async (t) => {
   await workplace.api.clock.set('2027-03-31T22:00:00+09:00');
   await sendCheck(workplace, 'in');
   await workplace.api.clock.set('2027-04-01T06:30:00+09:00');
-  await assertBlockedBy(workplace, 'openRecord');
+  await assertBlockedBy(workplace, 'workingRecord');
 });
 
 test('a flagged record blocks closing', async (t) => {

@@ -34,10 +34,10 @@ export function listPeriodEdits(db, storeId, { from, to }, workerId = null) {
   );
 }
 
-/** Lists the records that are still open, with `kind` `openRecord`, or flagged. */
+/** Lists the records that are still open, with `kind` `workingRecord`, or flagged. */
 export function listUnsettledRecords(db, storeId, { from, to }) {
   return db.all(
-    `SELECT iif(state = 'working', 'openRecord', 'flaggedRecord') AS kind,
+    `SELECT iif(state = 'working', 'workingRecord', 'flaggedRecord') AS kind,
             attendance.id, users.name, date
      FROM attendance JOIN users ON users.id = attendance.workerId
      WHERE storeId = :storeId AND date BETWEEN :from AND :to

@@ -7,11 +7,13 @@ export function toPayeeView({ payslipId, membershipId, workerId, name, photoId }
 
 /** Omits the formulas' operands, which keeps the response small for a store of 500. */
 export function toEntryView(entry) {
-  const { dayCount, minutes, lines, adjustments, gross, deductions, net } = entry.statement;
+  const { dayCount, minutes, insurance, lines, adjustments, gross, deductions, net } =
+    entry.statement;
   return {
     ...toPayeeView(entry),
     dayCount,
     minutes,
+    insurance,
     lines: lines.map(({ key, amount }) => ({ key, amount })),
     adjustments,
     gross,

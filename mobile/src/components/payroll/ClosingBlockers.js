@@ -7,7 +7,7 @@ const MAX_VISIBLE_COUNT = 10;
 
 const ICONS = {
   runningShift: 'time-outline',
-  openRecord: 'log-in-outline',
+  workingRecord: 'log-in-outline',
   flaggedRecord: 'flag-outline',
   pendingCorrection: 'create-outline',
   negativeNet: 'trending-down-outline',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePayroll } from '../../api/payroll';
 import { useStore } from '../../api/stores';
+import { PayFootnotes } from '../../components/pay/PayNotes';
 import { ClosingBlockers } from '../../components/payroll/ClosingBlockers';
 import { EntryCard } from '../../components/payroll/EntryCard';
 import { EntryTableHeader, EntryTableRow } from '../../components/payroll/EntryTable';
@@ -23,6 +24,7 @@ import {
   Row,
   Section,
   StateMessage,
+  Text,
 } from '../../components/ui';
 import { SIZE } from '../../constants/theme';
 
@@ -67,17 +69,26 @@ function ListHeader({ payroll, isWide, onChangeDate }) {
       <ClosingBlockers payroll={payroll} />
       <UnpaidRecords isOwner records={payroll.unpaidRecords} />
       {hasEntries && (
-        <Section title={t('payroll.byPerson')}>{isWide && <EntryTableHeader />}</Section>
+        <Section title={t('payroll.byPerson')}>
+          {payroll.status !== 'closed' && (
+            <Text variant="caption" color="secondary">
+              {t('payroll.byPersonHint')}
+            </Text>
+          )}
+          {isWide && <EntryTableHeader />}
+        </Section>
       )}
     </>
   );
 }
 
 function ListFooter({ payroll, isWide }) {
+  const hasEntries = payroll.items.length > 0;
   return (
     <Column gap="lg">
-      {!isWide && payroll.items.length > 0 && <LabourCostChart payroll={payroll} />}
+      {hasEntries && !isWide && <LabourCostChart payroll={payroll} />}
       <PeriodHistory events={payroll.events} />
+      {hasEntries && <PayFootnotes store={{ to: payroll.to, statements: payroll.items }} />}
     </Column>
   );
 }
