@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { getRatesOn } from '@dangbeon/rules/rates.js';
-import { loadRates } from '../rates.js';
+import { loadRates } from '@dangbeon/server/rates.js';
+import { createDeployment } from '../support/deployment.js';
 
 function writeRatesFile(t, rates) {
   const directory = mkdtempSync(path.join(tmpdir(), 'dangbeon-rates-'));
@@ -32,3 +33,12 @@ for (const [table, index, fields, messagePattern] of [
     assert.throws(() => loadRates(writeRatesFile(t, rates)), messagePattern);
   });
 }
+
+test('a broken rates file stops the server with the field’s name', async (t) => {
+  const rates = loadRates();
+  delete rates.rows[0].healthPercent;
+  const deployment = await createDeployment(t, {
+    variables: { RATES_FILE: writeRatesFile(t, rates) },
+  });
+  await assert.rejects(deployment.startServer(), /code 1:[^]*rows\[0\]\.healthPercent/);
+});
