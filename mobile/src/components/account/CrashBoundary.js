@@ -7,6 +7,7 @@ import { reportError } from '../../device/errorReporting';
 import { restartApp } from '../../device/restartApp';
 import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
+import { Text } from '../ui/Text';
 
 function CrashView({ onGoBack }) {
   const { t } = useTranslation();
@@ -14,6 +15,9 @@ function CrashView({ onGoBack }) {
   return (
     <SafeAreaView role="main" style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>
+        <Text variant="label" color="action" role="heading" aria-level={1} centered>
+          {t('common.appName')}
+        </Text>
         <StateMessage
           icon="construct-outline"
           title={t('account.crash.title')}
