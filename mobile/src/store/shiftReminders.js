@@ -12,7 +12,6 @@ export function scheduleShiftReminders(push, { duty, settings, t }) {
       at,
       title: t(`notifications.reminders.${kind}.title`, shift),
       body: t(`notifications.reminders.${kind}.body`, shift),
-      // Home has the check button. The check screen would record a check as soon as it opens.
       link: '/',
     })),
   );

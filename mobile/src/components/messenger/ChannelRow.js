@@ -1,4 +1,4 @@
-import { addDays, toKoreanDate } from '@dangbeon/rules/time.js';
+import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { Avatar, Card, Column, CountBadge, IconSquare, Pill, Row, Text } from '../ui';
 import { getChannelTitle } from './names';
+import { useDayLabel } from './useDayLabel';
 
 function ChannelAvatar({ channel, title }) {
   if (channel.peer) return <Avatar name={title} photoUrl={channel.peer.photoUrl} />;
@@ -16,20 +17,13 @@ function ChannelAvatar({ channel, title }) {
 }
 
 function LastMessageTime({ createdAt }) {
-  const { t } = useTranslation();
   const formats = useFormats();
-  const today = useToday();
   const date = toKoreanDate(Date.parse(createdAt));
-
-  function formatLabel() {
-    if (date === today) return formats.time(createdAt);
-    if (date === addDays(today, -1)) return t('messenger.yesterday');
-    return date.slice(0, 4) === today.slice(0, 4) ? formats.monthDay(date) : formats.date(date);
-  }
-
+  const isToday = date === useToday();
+  const dayLabel = useDayLabel(date, 'monthDay');
   return (
     <Text variant="caption" color="secondary" style={styles.time}>
-      {formatLabel()}
+      {isToday ? formats.time(createdAt) : dayLabel}
     </Text>
   );
 }

@@ -1,30 +1,20 @@
-import { addDays } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
-import { useToday } from '../../utils/useNow';
 import { Avatar, Column, Icon, Photo, Pill, Row, Text, Touchable } from '../ui';
 import { Logo } from '../ui/Logo';
 import { PhotoFrame, TextBubble } from './Bubble';
 import { getSenderName } from './names';
+import { useDayLabel } from './useDayLabel';
 
 const AVATAR_SIZE = 34;
 
 function DaySeparator({ date }) {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const today = useToday();
-
-  function formatLabel() {
-    if (date === today) return t('common.today');
-    if (date === addDays(today, -1)) return t('messenger.yesterday');
-    return date.slice(0, 4) === today.slice(0, 4) ? formats.day(date) : formats.date(date);
-  }
-
+  const label = useDayLabel(date, 'day');
   return (
     <View style={styles.separator}>
-      <Pill label={formatLabel()} />
+      <Pill label={label} />
     </View>
   );
 }
