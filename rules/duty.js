@@ -29,14 +29,15 @@ function createLocalRecord(storeId, shift, fields) {
 }
 
 function closeOpenRecord(shifts, records, checkOut, outMethod) {
-  const openRecord = records.find(isOpen);
-  if (!openRecord) return records;
-  const coveredShifts = listCoveredShifts(openRecord, shifts, records);
-  const segments = splitAtShifts({ checkIn: openRecord.checkIn, checkOut }, coveredShifts).map(
-    ({ shift, ...times }) => createLocalRecord(openRecord.storeId, shift, { ...times, outMethod }),
+  const workingRecord = records.find(isOpen);
+  if (!workingRecord) return records;
+  const coveredShifts = listCoveredShifts(workingRecord, shifts, records);
+  const segments = splitAtShifts({ checkIn: workingRecord.checkIn, checkOut }, coveredShifts).map(
+    ({ shift, ...times }) =>
+      createLocalRecord(workingRecord.storeId, shift, { ...times, outMethod }),
   );
   // Lookups take the first record of a shift, so the segments shadow stale absences.
-  return [...segments, ...records.filter((record) => record !== openRecord)];
+  return [...segments, ...records.filter((record) => record !== workingRecord)];
 }
 
 /** The server's automatic check-out gives way to a real one, so it counts as open here. */
@@ -59,9 +60,10 @@ function applyUnsentCheck(shifts, records, { storeId, kind, capturedAt, proof })
   }
   const storeShifts = shifts.filter((shift) => shift.storeId === storeId);
   const shift = selectCheckInShift(storeShifts, records, capturedAt);
-  const openRecord = records.find(isOpen);
+  const workingRecord = records.find(isOpen);
   // The socket can report the record before the response removes its check from the queue.
-  if (openRecord?.storeId === storeId && openRecord.shiftId === (shift?.id ?? null)) return records;
+  if (workingRecord?.storeId === storeId && workingRecord.shiftId === (shift?.id ?? null))
+    return records;
 
   const closedRecords = closeOpenRecord(shifts, records, capturedAt, null);
   const previous = shift && findShiftRecord(closedRecords, shift);

@@ -5,7 +5,7 @@ import { TYPOGRAPHY } from '../../constants/typography';
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
   // Korean wraps between words, not between syllables.
-  base: { flexShrink: 1, ...Platform.select({ web: { wordBreak: 'keep-all' } }) },
+  base: { flexShrink: 1, minWidth: 0, ...Platform.select({ web: { wordBreak: 'keep-all' } }) },
   centered: { textAlign: 'center' },
 });
 

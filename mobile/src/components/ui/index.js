@@ -18,6 +18,7 @@ export { Page } from './Page';
 export { Photo } from './Photo';
 export { CountBadge, Pill } from './Pill';
 export { QueryList } from './QueryList';
+export { QueryPage } from './QueryPage';
 export { QueryView } from './QueryView';
 export { Scroll } from './Scroll';
 export { Section } from './Section';

@@ -7,6 +7,7 @@ import { UpcomingShifts } from '../../components/checks/UpcomingShifts';
 import { GreetingHero } from '../../components/home/GreetingHero';
 import { WorkerShortcuts } from '../../components/home/WorkerShortcuts';
 import { ExpectedPayCard } from '../../components/pay/ExpectedPayCard';
+import { WorkplaceList } from '../../components/stores/WorkplaceList';
 import { Page, QueryView, Scroll } from '../../components/ui';
 
 function DutyOverview({ duty }) {
@@ -17,6 +18,7 @@ function DutyOverview({ duty }) {
       <PendingChecks />
       <ExpectedPayCard />
       <UpcomingShifts shifts={duty.shifts} />
+      <WorkplaceList />
       <WorkerShortcuts />
     </>
   );
