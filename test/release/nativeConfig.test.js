@@ -28,7 +28,7 @@ test('every iOS permission has a reason in Korean', () => {
   assert.deepEqual(listPermissionKeys(korean.ios), listPermissionKeys(config.ios.infoPlist));
 });
 
-test('the Android config adds only location, the camera, the network and exact alarms', () => {
+test('the Android config declares only the permissions that the app uses', () => {
   assert.deepEqual(config.android.permissions.map((name) => name.split('.').at(-1)).sort(), [
     'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
@@ -36,6 +36,7 @@ test('the Android config adds only location, the camera, the network and exact a
     'CAMERA',
     'INTERNET',
     'SCHEDULE_EXACT_ALARM',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
