@@ -6,6 +6,7 @@ import { countSpanMinutes, getShiftSpan } from '../spans.js';
 import { DAYS_PER_WEEK } from '../time.js';
 import {
   breakMinField,
+  dateField,
   defineInteger,
   describeIssue,
   endTimeField,
@@ -34,10 +35,10 @@ const hourMaskField = z
 /** A null `hourMask` unsets the availability. */
 export const availabilityInput = z.object({ hourMask: hourMaskField.nullable() });
 
-/** The sheet edits one weekday and can copy it to others. */
+/** The sheet edits one weekday and can copy it to others, given as dates of the reference week. */
 export const availabilityFormInput = z.object({
   hourMask: hourMaskField,
-  copyIndexes: z.array(z.int()),
+  copyDates: z.array(dateField),
 });
 
 export const targetHoursInput = z.object({

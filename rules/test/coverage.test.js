@@ -8,6 +8,7 @@ import {
   WEEK_START,
 } from '../../test/support/seededWeeks.js';
 import { copyDayHours, isAvailableFor, listAvailableRanges, setHours } from '../availability.js';
+import { augmentPlan } from '../coverage/augmentPlan.js';
 import { getClaimableHours } from '../coverage/claims.js';
 import { listWeekSlots, subtractPlannedShifts } from '../coverage/needs.js';
 import { addCandidateShifts, findAutoFillObstacle } from '../coverage/obstacles.js';
@@ -150,6 +151,14 @@ for (const [title, shift, expectedStarts] of [
     assert.deepEqual(remainingStarts, expectedStarts);
   });
 }
+
+test('augmenting moves a shift to a colleague to fill an open place', () => {
+  const slots = [createShift(0, '15:00', '23:00'), createShift(1, '06:00', '12:00')].map(
+    (slot) => ({ ...slot, headcount: 1 }),
+  );
+  const candidates = [createCandidate(), createCandidate({ hourMask: createDayMask([0]) })];
+  assert.deepEqual(augmentPlan({ slots, candidates }, [[0], []]), [[1], [0]]);
+});
 
 test('a claim late in an overnight shift takes the next date and a shorter break', () => {
   const now = toInstant('2027-03-16', '03:02');

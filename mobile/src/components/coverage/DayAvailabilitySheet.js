@@ -1,27 +1,30 @@
-import { copyDayHours, FULL_HOUR_MASK, WEEKDAY_INDEXES } from '@dangbeon/rules/availability.js';
+import { copyDayHours, FULL_HOUR_MASK } from '@dangbeon/rules/availability.js';
+import { REFERENCE_WEEK_START } from '@dangbeon/rules/coverage/needs.js';
 import { availabilityFormInput } from '@dangbeon/rules/inputs/coverage.js';
+import { getWeekdayIndex, listWeekDates } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useSaveAvailability } from '../../api/coverage';
-import { ChipSelect, Field, FormSheet, useSchemaForm } from '../ui';
+import { WeekdaySelect } from '../schedule/WeekdaySelect';
+import { Field, FormSheet, useSchemaForm } from '../ui';
 import { HourGrid } from './HourGrid';
 import { useCoverageText } from './useCoverageText';
 
 export function DayAvailabilitySheet({ hourMask, weekdayIndex, onClose }) {
   const { t } = useTranslation();
-  const { formatWeekday, formatShortWeekday } = useCoverageText();
+  const { formatWeekday } = useCoverageText();
   const saveAvailability = useSaveAvailability();
   const form = useSchemaForm({
     schema: availabilityFormInput,
-    defaultValues: { hourMask: hourMask ?? FULL_HOUR_MASK, copyIndexes: [] },
+    defaultValues: { hourMask: hourMask ?? FULL_HOUR_MASK, copyDates: [] },
     async onSubmit(values) {
-      await saveAvailability(copyDayHours(values.hourMask, weekdayIndex, values.copyIndexes));
+      const copyIndexes = values.copyDates.map(getWeekdayIndex);
+      await saveAvailability(copyDayHours(values.hourMask, weekdayIndex, copyIndexes));
       onClose();
     },
   });
-  const otherDays = WEEKDAY_INDEXES.filter((index) => index !== weekdayIndex).map((index) => ({
-    value: index,
-    label: formatShortWeekday(index),
-  }));
+  const otherDates = listWeekDates(REFERENCE_WEEK_START).filter(
+    (_, index) => index !== weekdayIndex,
+  );
   return (
     <FormSheet
       form={form}
@@ -39,10 +42,10 @@ export function DayAvailabilitySheet({ hourMask, weekdayIndex, onClose }) {
       />
       <Field
         form={form}
-        name="copyIndexes"
-        input={ChipSelect}
+        name="copyDates"
+        input={WeekdaySelect}
         multiple
-        options={otherDays}
+        dates={otherDates}
         label={t('coverage.availability.copyTo')}
       />
     </FormSheet>

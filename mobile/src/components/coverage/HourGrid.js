@@ -5,7 +5,7 @@ import {
   setHours,
 } from '@dangbeon/rules/availability.js';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, RADIUS } from '../../constants/theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
 import { Button, Column, Row, Text, Touchable } from '../ui';
 import { useCoverageText } from './useCoverageText';
 
@@ -46,6 +46,7 @@ function HoursToggle({ hours, hourMask, weekdayIndex, onChange }) {
 /** Edits one weekday of the hour mask in `value`. */
 export function HourGrid({ label, value, onChange, weekdayIndex }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDayHours } = useCoverageText();
   const wholeDay = { weekdayIndex, fromHour: 0, toHour: HOURS_PER_DAY };
   const toggleProps = { hourMask: value, weekdayIndex, onChange };
@@ -54,7 +55,7 @@ export function HourGrid({ label, value, onChange, weekdayIndex }) {
       <Text variant="header" color="action" aria-live="polite" numberOfLines={1}>
         {formatDayHours(value, weekdayIndex)}
       </Text>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.presets}>
         <Button
           grow
           variant="tinted"
@@ -81,6 +82,7 @@ export function HourGrid({ label, value, onChange, weekdayIndex }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  presets: { marginVertical: SPACE.xs },
   toggle: {
     flex: 1,
     alignItems: 'center',

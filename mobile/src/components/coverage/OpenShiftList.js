@@ -112,7 +112,6 @@ export function OpenShiftList() {
 
   return (
     <>
-      <AvailabilityLink />
       {shifts.length > 0 && (
         <Section title={t('coverage.open.title')}>
           <RowGroup>
@@ -129,6 +128,7 @@ export function OpenShiftList() {
           </RowGroup>
         </Section>
       )}
+      <AvailabilityLink />
       {selectedShift && <ClaimSheet shift={selectedShift} onClose={() => setSelectedShift(null)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { augmentPlan } from '@dangbeon/rules/coverage/augmentPlan.js';
 import {
   compareCosts,
   createGreedyPlan,
@@ -13,9 +14,11 @@ const SOLVER_OPTIONS = {
   // The objective is a whole number, so a gap under 1 proves the optimum down to the last tie-break.
   mip_rel_gap: 0,
   mip_abs_gap: 0.5,
-  // The greedy start is already feasible, and restarts cost small weeks more than they save.
+  // With a feasible start, these steps cost the benchmark's weeks more time than they save.
   mip_heuristic_run_feasibility_jump: false,
+  mip_heuristic_run_root_reduced_cost: false,
   mip_allow_restart: false,
+  mip_pool_soft_limit: 100,
 };
 
 /**
@@ -46,10 +49,12 @@ export async function searchPlans(problem, onProposal) {
   const isNobodyAllowed = greedyPlan.flat().length === 0;
   proposePlan(greedyPlan, isNobodyAllowed);
   if (isNobodyAllowed) return;
+  const initialPlan = augmentPlan(problem, greedyPlan);
+  proposePlan(initialPlan, false);
 
   const highs = await loadHighs();
   const { callbackType, modelStatus } = highs.constants;
-  const { model, readPlan } = buildWeekModel(problem, greedyPlan);
+  const { model, readPlan } = buildWeekModel(problem, initialPlan);
   highs.withModel(model.toModelData(highs), (solver) => {
     solver.options.set(SOLVER_OPTIONS);
     solver.setSolution(model.getInitialSolution());

@@ -1,0 +1,50 @@
+import { addCandidateShifts, findAutoFillObstacle } from './obstacles.js';
+import { countOpenPlaces } from './plans.js';
+
+/**
+ * Fills more places along augmenting paths: a candidate takes an open place and gives up a shift,
+ * which is then filled in the same way. This keeps coverage high even when the exact
+ * search runs out of time.
+ * @param {import('./plans.js').Problem} problem
+ * @returns {import('./plans.js').Plan}
+ */
+export function augmentPlan(problem, initialPlan) {
+  const { slots, candidates } = problem;
+  const plan = [...initialPlan];
+  const visitedSlotIndexes = new Set();
+
+  function canWork(candidateIndex, keptIndexes, slotIndex) {
+    const keptShifts = keptIndexes.map((index) => slots[index]);
+    const candidate = addCandidateShifts(candidates[candidateIndex], keptShifts);
+    return findAutoFillObstacle(candidate, slots[slotIndex]) === null;
+  }
+
+  /** Leaves `plan` unchanged when it returns false. */
+  function fillPlace(slotIndex) {
+    visitedSlotIndexes.add(slotIndex);
+    const freeIndex = plan.findIndex((indexes, index) => canWork(index, indexes, slotIndex));
+    if (freeIndex !== -1) {
+      plan[freeIndex] = [...plan[freeIndex], slotIndex];
+      return true;
+    }
+    for (const [candidateIndex, assignedIndexes] of plan.entries()) {
+      for (const releasedIndex of assignedIndexes) {
+        if (visitedSlotIndexes.has(releasedIndex)) continue;
+        const keptIndexes = assignedIndexes.filter((index) => index !== releasedIndex);
+        if (!canWork(candidateIndex, keptIndexes, slotIndex)) continue;
+        plan[candidateIndex] = [...keptIndexes, slotIndex];
+        if (fillPlace(releasedIndex)) return true;
+        plan[candidateIndex] = assignedIndexes;
+      }
+    }
+    return false;
+  }
+
+  for (const [slotIndex, openCount] of countOpenPlaces(problem, initialPlan).entries()) {
+    // Slots that led nowhere stay visited until the plan changes.
+    for (let count = 0; count < openCount && fillPlace(slotIndex); count += 1) {
+      visitedSlotIndexes.clear();
+    }
+  }
+  return plan;
+}
