@@ -53,6 +53,7 @@ export default {
     recorded: 'Recorded',
     requested: 'Requested',
     noCheckIn: 'No check-in',
+    overnight: '{{start}}–{{end}} next day',
     checkInOnly: 'From {{start}}',
     breakChange: '{{before}} min → {{after}} min',
   },
@@ -137,8 +138,7 @@ export default {
   },
   leave: {
     workdays: 'Days on which I work',
-    cancelsShifts: '{{date, day}}: once confirmed, this cancels {{times}}.',
-    noShifts: '{{date, day}}: you have no shift yet.',
+    cancelsShifts: 'Once confirmed, this cancels {{times}}.',
   },
   correction: {
     subject: 'Work to correct',
@@ -147,6 +147,8 @@ export default {
     unrecorded: 'Nothing was recorded',
     checkIn: 'Check-in',
     checkOut: 'Check-out',
+    length: '{{minutes, duration}} in all',
+    keepsCheckOut: 'Empty keeps the record',
     checkOutHint: 'Empty if still working',
   },
   notifications: {

@@ -21,8 +21,8 @@ export default {
     showNext: 'Following week',
     choose: 'Choose a week',
     dayLabel: '{{date, weekday}}, {{date, shortMonth}} {{dayOfMonth}}',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
+    showEarlierMonth: 'Previous month',
+    showLaterMonth: 'Next month',
   },
   grid: {
     free: 'add shift',

@@ -53,6 +53,7 @@ export default {
     recorded: '현재 기록',
     requested: '요청한 시각',
     noCheckIn: '출근 기록 없음',
+    overnight: '{{start}}–다음 날 {{end}}',
     checkInOnly: '{{start}} 출근',
     breakChange: '{{before}}분 → {{after}}분',
   },
@@ -137,8 +138,7 @@ export default {
   },
   leave: {
     workdays: '근무가 있는 날',
-    cancelsShifts: '{{date, day}}: 승인되면 {{times}} 근무가 취소돼요.',
-    noShifts: '{{date, day}}: 아직 근무가 없어요.',
+    cancelsShifts: '승인되면 {{times}} 근무가 취소돼요.',
   },
   correction: {
     subject: '정정할 근무',
@@ -147,6 +147,8 @@ export default {
     unrecorded: '기록이 없어요',
     checkIn: '출근',
     checkOut: '퇴근',
+    length: '총 {{minutes, duration}}',
+    keepsCheckOut: '비우면 기록 그대로예요',
     checkOutHint: '근무 중이면 비워 두세요',
   },
   notifications: {

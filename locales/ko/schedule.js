@@ -20,8 +20,8 @@ export default {
     showNext: '다음 주 보기',
     choose: '주 선택',
     dayLabel: '{{date, shortMonth}} {{dayOfMonth}} ({{date, weekday}})',
-    previousMonth: '이전 달',
-    nextMonth: '다음 달',
+    showEarlierMonth: '이전 달',
+    showLaterMonth: '다음 달',
   },
   grid: {
     free: '근무 추가',

@@ -66,6 +66,7 @@ test('a failed unscheduled check prefills a correction that adds the work', asyn
   await api.clock.set('2027-03-08T20:00:00+09:00');
   const path = `/requests/new?type=correction&storeId=${store.id}&checkIn=${toInstant(MONDAY, '16:00')}`;
   const page = await openApp(worker, { path });
+  await expect(page.getByRole('radio', { name: 'Work without a shift' })).toBeChecked();
   await fillField(page, 'Check-out', '19:00');
   await tapButton(page, 'The check failed');
   await sendToOwner(page);

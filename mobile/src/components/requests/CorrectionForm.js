@@ -6,21 +6,47 @@ import {
   UNRECORDED_SUBJECT,
 } from '@dangbeon/rules/corrections.js';
 import { correctionFormInput } from '@dangbeon/rules/inputs/requests.js';
+import { countSpanMinutes } from '@dangbeon/rules/spans.js';
 import { toIsoInstant, toKoreanDate } from '@dangbeon/rules/time.js';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDayRecords } from '../../api/attendance';
-import { useFormats } from '../../utils/useFormats';
 import { useNow } from '../../utils/useNow';
 import { formatShiftTimes } from '../schedule/useShiftText';
-import { DateInput, Field, FormPage, NumberInput, Row, TimeInput, useSchemaForm } from '../ui';
+import { Field, NumberInput, Row, TimeInput, useSchemaForm } from '../ui';
 import { AllowanceChanges, AllowancePreview } from './AllowanceChanges';
+import { DayRequestPage } from './DayRequestPage';
 import { OptionList } from './OptionList';
 import { ReasonField } from './ReasonField';
 import { useCheckTimesText } from './RequestFacts';
-import { StoreField } from './StoreField';
 import { useFormDay } from './useFormDay';
 import { useSubmitRequest } from './useSubmitRequest';
+
+const timesInput = correctionFormInput.pick({ date: true, checkIn: true, checkOut: true });
+
+/** Its hint is the length that the typed times give, which exposes swapped or mistyped times. */
+function CheckOutField({ form, subject }) {
+  const { t } = useTranslation();
+  const times = timesInput.safeParse(useWatch({ control: form.control })).data;
+  const { checkIn, checkOut } = times ? resolveCorrectionInstants(subject, times) : {};
+  const emptyHintKey = subject.record?.checkOut ? 'keepsCheckOut' : 'checkOutHint';
+  const hint = checkOut
+    ? t('requests.correction.length', {
+        minutes: countSpanMinutes({ startAt: checkIn, endAt: checkOut }),
+      })
+    : t(`requests.correction.${emptyHintKey}`);
+  return (
+    <Field
+      grow
+      form={form}
+      name="checkOut"
+      label={t('requests.correction.checkOut')}
+      hint={hint}
+      input={TimeInput}
+    />
+  );
+}
 
 function SubjectSelect({ subjects, value, onChange }) {
   const { t } = useTranslation();
@@ -68,7 +94,6 @@ function useCorrectionSubject(form, day, prefill) {
 
 export function CorrectionForm({ prefill, stores }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const now = useNow();
   const submitRequest = useSubmitRequest();
   const form = useSchemaForm({
@@ -99,20 +124,7 @@ export function CorrectionForm({ prefill, stores }) {
   }
 
   return (
-    <FormPage
-      form={form}
-      title={t('requests.type.correction')}
-      overline={stores.find(({ id }) => id === day.storeId)?.name}
-      submitLabel={t('requests.form.submit')}
-    >
-      <StoreField form={form} stores={stores} />
-      <Field
-        form={form}
-        name="date"
-        label={t('requests.form.date')}
-        hint={day.date && formats.day(day.date)}
-        input={DateInput}
-      />
+    <DayRequestPage form={form} type="correction" stores={stores}>
       {subject && (
         <SubjectSelect subjects={subjects} value={subject.key} onChange={setSelectedKey} />
       )}
@@ -124,14 +136,7 @@ export function CorrectionForm({ prefill, stores }) {
           label={t('requests.correction.checkIn')}
           input={TimeInput}
         />
-        <Field
-          grow
-          form={form}
-          name="checkOut"
-          label={t('requests.correction.checkOut')}
-          hint={subject?.record?.checkOut ? undefined : t('requests.correction.checkOutHint')}
-          input={TimeInput}
-        />
+        <CheckOutField form={form} subject={subject ?? UNRECORDED_SUBJECT} />
       </Row>
       <Field
         form={form}
@@ -146,6 +151,6 @@ export function CorrectionForm({ prefill, stores }) {
         <AllowancePreview type="correction" storeId={day.storeId} shiftId={subject.shift.id} />
       )}
       {subject && !subject.shift && <AllowanceChanges changes={[]} />}
-    </FormPage>
+    </DayRequestPage>
   );
 }

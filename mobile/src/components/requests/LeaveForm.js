@@ -5,10 +5,10 @@ import { useOwnShifts } from '../../api/schedule';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { formatShiftTimes } from '../schedule/useShiftText';
-import { ChipSelect, DateInput, Field, FormPage, useSchemaForm } from '../ui';
+import { ChipSelect, Notice, useSchemaForm } from '../ui';
 import { AllowancePreview } from './AllowanceChanges';
+import { DayRequestPage } from './DayRequestPage';
 import { ReasonField } from './ReasonField';
-import { StoreField } from './StoreField';
 import { useFormDay } from './useFormDay';
 import { useSubmitRequest } from './useSubmitRequest';
 
@@ -44,35 +44,24 @@ export function LeaveForm({ prefill, stores }) {
     onSubmit: ({ storeId, ...payload }) => submitRequest({ type: 'leave', storeId, payload }),
   });
   const day = useFormDay(form);
-  const dateHint =
-    day.shifts &&
-    t(day.shifts.length > 0 ? 'requests.leave.cancelsShifts' : 'requests.leave.noShifts', {
-      date: day.date,
-      times: day.shifts.map(formatShiftTimes).join(', '),
-    });
 
   return (
-    <FormPage
-      form={form}
-      title={t('requests.type.leave')}
-      overline={stores.find(({ id }) => id === day.storeId)?.name}
-      submitLabel={t('requests.form.submit')}
-    >
-      <StoreField form={form} stores={stores} />
-      <Field
-        form={form}
-        name="date"
-        label={t('requests.form.date')}
-        hint={dateHint}
-        input={DateInput}
-      />
+    <DayRequestPage form={form} type="leave" stores={stores}>
       <WorkdayChips
         storeId={day.storeId}
         value={day.date}
         onChange={(date) => form.setValue('date', date)}
       />
-      {day.date && <AllowancePreview type="leave" storeId={day.storeId} date={day.date} />}
       <ReasonField form={form} suggestions={['sick', 'school', 'family', 'personal']} />
-    </FormPage>
+      {/* Last, so that its loading never moves a control under the user's finger. */}
+      {day.shifts?.length > 0 && (
+        <Notice
+          message={t('requests.leave.cancelsShifts', {
+            times: day.shifts.map(formatShiftTimes).join(', '),
+          })}
+        />
+      )}
+      {day.date && <AllowancePreview type="leave" storeId={day.storeId} date={day.date} />}
+    </DayRequestPage>
   );
 }

@@ -11,7 +11,7 @@ export function ReasonField({ form, suggestions }) {
         name="reason"
         label={t('requests.form.reason')}
         hint={t('requests.form.reasonHint')}
-        multiline
+        icon="chatbox-outline"
       />
       <Row gap="sm" wrap>
         {suggestions

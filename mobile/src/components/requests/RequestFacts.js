@@ -62,7 +62,10 @@ export function useCheckTimesText() {
     if (!record?.checkIn) return t('requests.facts.noCheckIn');
     const start = formats.time(record.checkIn);
     if (!record.checkOut) return t('requests.facts.checkInOnly', { start });
-    return formatShiftTimes({ start, end: formats.time(record.checkOut) });
+    const end = formats.time(record.checkOut);
+    return end < start
+      ? t('requests.facts.overnight', { start, end })
+      : formatShiftTimes({ start, end });
   };
 }
 

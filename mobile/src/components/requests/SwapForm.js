@@ -24,10 +24,10 @@ import { useSubmitRequest } from './useSubmitRequest';
 
 const LOOKAHEAD_DAYS = 90;
 
-function ColleagueFields({ form, candidates }) {
+function ColleagueFields({ form, shift, candidates }) {
   const { t } = useTranslation();
   const { formatDayAndTimes, formatLength } = useShiftText();
-  const toId = useWatch({ control: form.control, name: 'toId' });
+  const [toId, forShiftId] = useWatch({ control: form.control, name: ['toId', 'forShiftId'] });
   if (candidates.length === 0) return <Notice message={t('requests.swap.noColleagues')} />;
 
   function selectColleague(workerId) {
@@ -61,6 +61,12 @@ function ColleagueFields({ form, candidates }) {
         people={people}
         onChange={selectColleague}
       />
+      <AllowancePreview
+        type="swap"
+        storeId={shift.storeId}
+        shiftId={shift.id}
+        forShiftId={forShiftId}
+      />
       {exchangeShifts.length > 0 && (
         <Field
           form={form}
@@ -75,19 +81,10 @@ function ColleagueFields({ form, candidates }) {
 }
 
 function SwapTerms({ form, shift }) {
-  const forShiftId = useWatch({ control: form.control, name: 'forShiftId' });
   return (
-    <>
-      <AllowancePreview
-        type="swap"
-        storeId={shift.storeId}
-        shiftId={shift.id}
-        forShiftId={forShiftId}
-      />
-      <QueryView query={useSwapCandidates(shift.id)} cardCount={1}>
-        {({ items }) => <ColleagueFields form={form} candidates={items} />}
-      </QueryView>
-    </>
+    <QueryView query={useSwapCandidates(shift.id)} cardCount={1}>
+      {({ items }) => <ColleagueFields form={form} shift={shift} candidates={items} />}
+    </QueryView>
   );
 }
 

@@ -17,8 +17,8 @@ function MonthHeader({ month, addMonth, current }) {
     <Column gap="sm">
       <Stepper
         title={formats.month(month.toString('yyyy-MM-dd'))}
-        previousLabel={t('schedule.week.previousMonth')}
-        nextLabel={t('schedule.week.nextMonth')}
+        previousLabel={t('schedule.week.showEarlierMonth')}
+        nextLabel={t('schedule.week.showLaterMonth')}
         onPrevious={() => addMonth(-1)}
         onNext={() => addMonth(1)}
       />

@@ -28,13 +28,14 @@ function PlannerDay({ row, date, onSelect }) {
       />
     );
   }
-  return shifts.map((shift) => {
+  // Index keys let the list recycle these cells for another person instead of remounting them.
+  return shifts.map((shift, index) => {
     const hasWarning = row.warnings.some(
       (warning) => warning.date && warning.shiftIds.includes(shift.id),
     );
     return (
       <ShiftCell
-        key={shift.id}
+        key={index}
         shift={shift}
         hasWarning={hasWarning}
         label={buildLabel(

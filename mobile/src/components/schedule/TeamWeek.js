@@ -35,9 +35,9 @@ function TeamDay({ row, date }) {
   return (
     <GridColumn>
       {shifts.length === 0 && <EmptyCell state="blank" />}
-      {shifts.map((shift) => (
+      {shifts.map((shift, index) => (
         <ShiftCell
-          key={shift.id}
+          key={index}
           shift={shift}
           isMuted={!row.isOwn}
           label={`${row.name}, ${formatDayAndTimes(shift)}`}

@@ -1,9 +1,11 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '@dangbeon/rules/time.js';
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Button, IconButton, LoadingCards, Row, Sheet, Stepper } from '../ui';
+import { Button, IconButton, Row, Sheet, Stepper } from '../ui';
+import { MONTH_CALENDAR_HEIGHT } from './calendarSettings';
 import { MonthCalendar } from './lazyCalendars';
 
 const WEEK_NAME_BY_OFFSET = { '-1': 'last', 0: 'current', 1: 'next' };
@@ -58,7 +60,8 @@ export function WeekPickerButton({ weekStart, onChange }) {
       <IconButton icon="calendar-outline" label={title} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={title} footer={shortcuts} onClose={() => setIsOpen(false)}>
-          <Suspense fallback={<LoadingCards />}>
+          {/* On web an animated fallback renders on every frame, which restarts the calendar's render. */}
+          <Suspense fallback={<View style={{ height: MONTH_CALENDAR_HEIGHT }} />}>
             <MonthCalendar weekStart={weekStart} onSelectDate={selectDate} />
           </Suspense>
         </Sheet>

@@ -7,7 +7,8 @@ import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Text, Touchable } from '../ui';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { CALENDAR_PROPS, WEEK_STRIP_HEIGHT } from './calendarSettings';
 import { useShiftText } from './useShiftText';
 

@@ -4,5 +4,6 @@ export const CALENDAR_PROPS = {
   theme: { calendarBackground: 'transparent', weekVerticalMargin: 1 },
 };
 
-/** Reserved while the strip's code loads, so that the list below does not move. */
+// Reserved while the calendars' code loads, so that the layout around them does not move.
 export const WEEK_STRIP_HEIGHT = 70;
+export const MONTH_CALENDAR_HEIGHT = 350;
