@@ -118,7 +118,7 @@ export default {
     school: '수업·시험',
     family: '집안 행사',
     personal: '개인 사정',
-    forgot: '찍는 걸 잊었어요',
+    forgot: '깜빡했어요',
     checkFailed: '인증이 안 됐어요',
     stayedLonger: '더 일했어요',
   },

@@ -81,12 +81,6 @@ export function changeShifts(context, store, updates) {
   return shifts;
 }
 
-/** A null `workerId` makes the shift open. It throws before it writes anything. */
-export function assignShift(context, store, shift, workerId) {
-  assertNoOverlap(context.db, store, { ...shift, workerId });
-  return applyChanges(context, store, { shift, changes: { workerId } });
-}
-
 export function cancelShift({ db, clock }, shift) {
   assertPeriodOpen(db, shift.storeId, shift.date);
   assertNoCheckIn(db, shift);
