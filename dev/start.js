@@ -12,7 +12,7 @@ import { createDevRouter } from './server/devRouter.js';
 import { startLocalServer } from './server/localServer.js';
 import { spawnMetro, waitForWebBundle } from './server/metro.js';
 
-const DATABASE_PATH = path.join(DATA_DIRECTORY, 'dangbeon.db');
+const DATABASE_PATH = path.join(DATA_DIRECTORY, 'dangbeon.sqlite');
 const PHOTO_DIRECTORY = path.join(DATA_DIRECTORY, 'photos');
 
 /** The demo database is renamed into place, so an interrupted start leaves no partial data. */
