@@ -69,6 +69,14 @@ test('a worker marks their hours and the weekly hours they want', async ({ api, 
   await expectNoAxeViolations(page);
 });
 
+test('the planner marks an unavailable day and warns in its sheet', async ({ api, openApp }) => {
+  const { owner, worker } = await createWorkplace(api);
+  await worker.put('/me/availability', { hourMask: createDayMask([0, 1, 2, 3, 4, 5]) });
+  const page = await openApp(owner, { path: '/schedule' });
+  await tapButton(page, /not available, add shift/);
+  await expect(findText(page, 'They marked Sunday as not available.')).toBeVisible();
+});
+
 test('two taps on the board offer a no-show’s hours, and a colleague claims them', async ({
   api,
   openApp,
