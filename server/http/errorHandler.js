@@ -11,7 +11,7 @@ function toApiError(error) {
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(422, 'common.malformedRequest');
   }
-  if (/^(SQLITE_(FULL|IOERR|BUSY|READONLY)|ENOSPC)/.test(error.code)) {
+  if (/^(SQLITE_(FULL|IOERR|BUSY|READONLY)|ENOSPC|EDQUOT|EFBIG)/.test(error.code)) {
     return new ApiError(503, 'common.storageFailed');
   }
   return new ApiError(500, 'common.internal');

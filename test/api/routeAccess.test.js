@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startMemoryApi } from '../../dev/memoryApi.js';
-import { ANYONE, createOutsiderClient, PRIVATE_TEXT } from '../support/routes/fixture.js';
+import {
+  ANYONE,
+  countChangedRows,
+  createOutsiderClient,
+  PRIVATE_TEXT,
+} from '../support/routes/fixture.js';
 import {
   createRouteFixture,
   listRoutes,
@@ -27,20 +32,16 @@ function listPrivateValues() {
   return [PRIVATE_TEXT, qrSecret, owner.email, worker.email, ids.membershipId, ...privateIds];
 }
 
-function countChangedRows() {
-  return fixture.api.context.db.get('SELECT total_changes() AS rowCount').rowCount;
-}
-
 async function assertRefused(request, name) {
   const client = await createOutsiderClient(fixture, name);
-  const rowCountBefore = countChangedRows();
+  const rowCountBefore = countChangedRows(fixture);
   const response = await sendRequest({ ...request, client });
   assert.equal(
     response.status,
     name === 'anonymous' ? 401 : 403,
     `${name}: ${response.status} ${await response.text()}`,
   );
-  assert.equal(countChangedRows(), rowCountBefore, `${name} was refused after a write`);
+  assert.equal(countChangedRows(fixture), rowCountBefore, `${name} was refused after a write`);
 }
 
 async function assertAdmittedWithoutLeak(request, name) {

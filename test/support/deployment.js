@@ -14,6 +14,7 @@ import { SMTPServer } from 'smtp-server';
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const DNS_NAME_TYPE = 2;
 const IP_ADDRESS_TYPE = 7;
+const ULIMIT_BLOCK_BYTES = 512;
 
 export async function createCertificate() {
   const altNames = [
@@ -44,8 +45,16 @@ async function startSmtpServer(certificate, options) {
   return { sent, port: server.server.address().port, close: () => server.close() };
 }
 
-async function startServerProcess(env) {
-  const child = spawn(process.execPath, ['server/index.js'], { cwd: PROJECT_DIRECTORY, env });
+/** With `maxFileBytes`, the kernel fails each of the server's writes past that offset in a file. */
+function spawnServer(env, maxFileBytes) {
+  const options = { cwd: PROJECT_DIRECTORY, env };
+  if (!maxFileBytes) return spawn(process.execPath, ['server/index.js'], options);
+  const script = `ulimit -f ${maxFileBytes / ULIMIT_BLOCK_BYTES} && exec "$0" server/index.js`;
+  return spawn('/bin/sh', ['-c', script, process.execPath], options);
+}
+
+async function startServerProcess(env, { maxFileBytes } = {}) {
+  const child = spawnServer(env, maxFileBytes);
   const exitCode = once(child, 'close').then(([code]) => code);
   let output = '';
   await new Promise((resolve, reject) => {
@@ -58,9 +67,9 @@ async function startServerProcess(env) {
     exitCode.then((code) => reject(new Error(`The server exited with code ${code}:\n${output}`)));
   });
 
-  /** Sends SIGTERM and returns the exit code. */
-  function stop() {
-    child.kill('SIGTERM');
+  /** Sends `signal` and returns the exit code. */
+  function stop(signal = 'SIGTERM') {
+    child.kill(signal);
     return exitCode;
   }
 
@@ -115,8 +124,8 @@ export async function createDeployment(t, { variables, smtp } = {}) {
     await rm(directory, { recursive: true });
   });
 
-  async function startServer() {
-    servers.push(await startServerProcess(env));
+  async function startServer(options) {
+    servers.push(await startServerProcess(env, options));
     return servers.at(-1);
   }
 

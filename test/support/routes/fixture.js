@@ -45,6 +45,11 @@ export function createOutsiderClient({ api, owner, store, outsiders }, name) {
   return name === 'display' ? addSession(api, owner, store.id) : addSession(api, outsiders[name]);
 }
 
+/** Counts every row written so far, including those that were rolled back. */
+export function countChangedRows({ api }) {
+  return api.context.db.get('SELECT total_changes() AS rowCount').rowCount;
+}
+
 export async function addFormerWorker(workplace) {
   const former = await addColleague(workplace, { name: 'Choi Yuna' });
   await workplace.owner.post(`/memberships/${former.membership.id}/end`);

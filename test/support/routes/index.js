@@ -39,14 +39,24 @@ export async function prepareRequest(fixture, route) {
   return { client: fixture[caller], method, path, ...fields, ...preparedFields };
 }
 
-/** Returns the raw Response. */
-export function sendRequest({ client, method, path, query, body, photo }) {
-  const url = query ? `${path}?${new URLSearchParams(query)}` : path;
+/** Repeats the key for each element of an array, and omits it for undefined. */
+function serializeQuery(query) {
+  const entries = Object.entries(query).flatMap(([key, values = []]) =>
+    [values]
+      .flat()
+      .map((value) => [key, typeof value === 'string' ? value : JSON.stringify(value)]),
+  );
+  return new URLSearchParams(entries);
+}
+
+/** Returns the raw Response. `bodyText` is sent verbatim, in place of `body`. */
+export function sendRequest({ client, method, path, query, body, bodyText, photo }) {
+  const url = query ? `${path}?${serializeQuery(query)}` : path;
   if (photo) {
     const form = new FormData();
     form.append('photo', new Blob([photo]), 'photo.jpg');
     return client.fetch(url, { method, body: form });
   }
   const headers = { 'Content-Type': 'application/json' };
-  return client.fetch(url, { method, headers, body: JSON.stringify(body) });
+  return client.fetch(url, { method, headers, body: bodyText ?? JSON.stringify(body) });
 }

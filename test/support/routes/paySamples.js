@@ -1,3 +1,4 @@
+import { findClosedPeriod } from '@dangbeon/server/domains/periods/queries.js';
 import { MONDAY } from '../scenario.js';
 import {
   ANY_USER,
@@ -18,9 +19,7 @@ async function prepareAdjustment({ owner, membership }) {
 }
 
 function hasClosedPeriod({ api, store }) {
-  return (
-    api.context.db.get('SELECT 1 FROM closedPeriods WHERE storeId = ?', store.id) !== undefined
-  );
+  return findClosedPeriod(api.context.db, store.id, CLOSED_DATE) !== undefined;
 }
 
 export const paySamples = {
