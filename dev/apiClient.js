@@ -9,12 +9,14 @@ export class ResponseError extends Error {
 /**
  * Returns an HTTP client for tests and demo data. Each method resolves with the parsed JSON body or
  * rejects with a ResponseError; `fetch` returns the raw Response.
+ * @param {{ url: string, headers?: object }} api
  */
 export function createApiClient(api, { token, language = 'en', headers: defaultHeaders } = {}) {
   function fetchResponse(path, { headers, ...options } = {}) {
     return fetch(`${api.url}/api/v1${path}`, {
       ...options,
       headers: {
+        ...api.headers,
         'Accept-Language': language,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...defaultHeaders,
