@@ -95,6 +95,16 @@ test('a former worker can get back pay in a later period', async (t) => {
   assert.equal(total.net, 60_000);
 });
 
+test('Expected Pay lists a former store in the period of its back pay', async (t) => {
+  const workplace = await createWorkplace(await startTestApi(t));
+  const { api, owner, worker, store, membership } = workplace;
+  await owner.post(`/memberships/${membership.id}/end`);
+  await api.clock.set(PAYDAY_MORNING);
+  await addAdjustment(workplace, { date: '2027-04-01' });
+  const { stores } = await worker.get('/pay');
+  assert.equal(stores[0]?.storeId, store.id);
+});
+
 for (const fields of [{ amount: 0 }, { amount: 1.5 }, { kind: 'tip' }, { date: '2025-12-31' }]) {
   test(`an adjustment with ${JSON.stringify(fields)} is refused`, async (t) => {
     await assert.rejects(addAdjustment(await startPayday(t), fields), { status: 422 });

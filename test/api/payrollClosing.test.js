@@ -181,6 +181,12 @@ test('a queued check after closing is listed as unpaid for both sides', async (t
   }
 });
 
+test('Expected Pay of a closed period excludes a check that arrived after closing', async (t) => {
+  const { worker } = await startWithLateChecks(t);
+  const { total } = await worker.get('/pay', { date: '2027-03-08' });
+  assert.equal(total.expected.net, 40_000);
+});
+
 test('reopening pays a check that arrived after closing', async (t) => {
   const { unpaidRecords, total } = await reopenPayroll(await startWithLateChecks(t));
   assert.deepEqual(unpaidRecords, []);

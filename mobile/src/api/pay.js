@@ -14,7 +14,7 @@ export const PAY_EVENTS = [
 export function useExpectedPay(date) {
   return useApiQuery('/pay', {
     params: { date },
-    refreshOn: PAY_EVENTS,
+    refreshOn: [...PAY_EVENTS, 'payroll.changed'],
     placeholderData: keepPreviousData,
   });
 }

@@ -30,7 +30,7 @@ export function endMembership(context, membership, endDate = toKoreanDate(contex
   notifyStaffMember(context, store, membership, {
     name: 'ended',
     params: { endDate },
-    link: '/pay',
+    link: `/pay?storeId=${store.id}&date=${endDate}`,
   });
   publishTeamChange(context, store, membership.workerId);
 }

@@ -2,8 +2,15 @@ import { sumPayTotals } from '@dangbeon/rules/pay/totals.js';
 import { listWeeklyGross } from '@dangbeon/rules/pay/weeklyGross.js';
 import { addDays, addMonths, toKoreanDate } from '@dangbeon/rules/time.js';
 import { listWorkerMemberships } from '../memberships/queries.js';
+import { findClosedPeriod } from '../periods/queries.js';
 import { findStore } from '../stores/queries.js';
-import { getMembershipStatement, getStorePayPeriod, isStatementRelevant } from './statements.js';
+import { hasMembershipAdjustments } from './queries.js';
+import {
+  getMembershipStatement,
+  getPaidStatement,
+  getStorePayPeriod,
+  isStatementRelevant,
+} from './statements.js';
 import { toStatementView } from './views.js';
 
 function sumEarnedAndExpected(items) {
@@ -16,13 +23,19 @@ function sumEarnedAndExpected(items) {
 /** A worker who was re-hired within the period has several statements at one store. */
 function getStorePay(context, storeId, memberships, date) {
   const period = getStorePayPeriod(context.db, storeId, date);
+  const isClosed = findClosedPeriod(context.db, storeId, period.from) !== undefined;
+  const getStatement = isClosed ? getPaidStatement : getMembershipStatement;
   const items = memberships
     .filter((membership) => membership.storeId === storeId)
     .map((membership) => ({
       membership,
-      statement: getMembershipStatement(context, membership, period),
+      statement: getStatement(context, membership, period),
     }))
-    .filter(isStatementRelevant);
+    .filter(
+      (item) =>
+        isStatementRelevant(item) ||
+        hasMembershipAdjustments(context.db, item.membership.id, period),
+    );
   const statements = items.map((item) => item.statement);
   return {
     storeId,

@@ -31,3 +31,20 @@ export function listWorkedRecords(db, { id, workerId }, { from, to }) {
   );
   return JSON.parse(json);
 }
+
+/** Lists the membership's records as they were when the period that starts on `from` was closed. */
+export function listPaidRecords(db, { id, storeId, workerId }, { from, to }) {
+  return db.all(
+    `SELECT id, shiftId, date, paid.checkIn, paid.checkOut, paid.breakMin, 0 AS flagCount
+     FROM attendance
+     JOIN paidRecords AS paid
+       ON (paid.storeId, paid.fromDate, paid.attendanceId) = (:storeId, :from, attendance.id)
+     WHERE workerId = :workerId AND date BETWEEN :from AND :to AND membershipId = :id`,
+    { id, storeId, workerId, from, to },
+  );
+}
+
+export function hasMembershipAdjustments(db, membershipId, { from, to }) {
+  const sql = 'SELECT 1 FROM payAdjustments WHERE membershipId = ? AND date BETWEEN ? AND ?';
+  return db.get(sql, membershipId, from, to) !== undefined;
+}

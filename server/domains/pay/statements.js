@@ -2,15 +2,19 @@ import { calculateStatement, createStatementScope } from '@dangbeon/rules/pay/st
 import { getPayPeriod } from '@dangbeon/rules/payPeriods.js';
 import { listMembershipTerms } from '../memberships/queries.js';
 import { listStoreTerms } from '../stores/queries.js';
-import { listPublishedShifts, listWorkedRecords } from './queries.js';
+import { listPaidRecords, listPublishedShifts, listWorkedRecords } from './queries.js';
 
 export function getStorePayPeriod(db, storeId, date) {
   return getPayPeriod(listStoreTerms(db, storeId), date);
 }
 
+function replacePeriodRecords(records, { from, to }, periodRecords) {
+  return [...records.filter(({ date }) => date < from || date > to), ...periodRecords];
+}
+
 /**
  * Returns a function that gives the statement of any of the store's memberships. What the statements
- * share is loaded once.
+ * share is loaded once. Its optional `paidRecords` replace the current records of `period`.
  * @param {{ from: string, to: string }} period A pay period, or any other range of dates.
  */
 export function createStatementLoader({ db, clock, settings }, storeId, period) {
@@ -21,12 +25,13 @@ export function createStatementLoader({ db, clock, settings }, storeId, period) 
     rates: settings.rates,
     now: clock.now(),
   });
-  return function loadStatement(membership) {
+  return function loadStatement(membership, paidRecords = null) {
+    const records = listWorkedRecords(db, membership, scope.sourceRange);
     return calculateStatement(scope, {
       membership,
       membershipTerms: listMembershipTerms(db, membership.id),
       shifts: listPublishedShifts(db, membership, scope.sourceRange),
-      records: listWorkedRecords(db, membership, scope.sourceRange),
+      records: paidRecords ? replacePeriodRecords(records, period, paidRecords) : records,
     });
   };
 }
@@ -34,6 +39,12 @@ export function createStatementLoader({ db, clock, settings }, storeId, period) 
 export function getMembershipStatement(context, membership, period) {
   const loadStatement = createStatementLoader(context, membership.storeId, period);
   return loadStatement(membership);
+}
+
+/** Returns the statement of a closed `period`, without the checks that arrived after closing. */
+export function getPaidStatement(context, membership, period) {
+  const loadStatement = createStatementLoader(context, membership.storeId, period);
+  return loadStatement(membership, listPaidRecords(context.db, membership, period));
 }
 
 /** Work stays payable when a later edit moves the dates of employment past it. */

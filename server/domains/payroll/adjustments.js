@@ -25,7 +25,7 @@ function announceAdjustment(context, { store, membership, adjustment }, type) {
     userId: membership.workerId,
     type,
     params: { storeName: store.name, kind: adjustment.kind, amount: adjustment.amount },
-    link: `/pay?date=${adjustment.date}`,
+    link: `/pay?storeId=${store.id}&date=${adjustment.date}`,
   });
   publishEvent(context, [store.ownerId, membership.workerId], 'payroll.changed', {
     storeId: store.id,

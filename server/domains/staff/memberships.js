@@ -97,18 +97,15 @@ function changeTerms(context, store, membership, effectiveFrom, changes) {
     memberships.clearMembershipTerm(db, membershipId, effectiveFrom, field);
   }
 
+  const link = `/pay?storeId=${store.id}&date=${effectiveFrom}`;
   if (hourlyWage !== null) {
     const params = { hourlyWage, effectiveFrom };
-    notifyStaffMember(context, store, membership, { name: 'wageChanged', params, link: '/pay' });
+    notifyStaffMember(context, store, membership, { name: 'wageChanged', params, link });
   }
   if (insurance !== null) {
     // i18next selects the text by `context`.
     const params = { context: insurance, effectiveFrom };
-    notifyStaffMember(context, store, membership, {
-      name: 'insuranceChanged',
-      params,
-      link: '/pay',
-    });
+    notifyStaffMember(context, store, membership, { name: 'insuranceChanged', params, link });
   }
 }
 
