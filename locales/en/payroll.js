@@ -80,6 +80,8 @@ export default {
     title: 'Adjustments',
     add: 'Add adjustment',
     edit: 'Edit adjustment',
+    addBackPay: 'Add back pay',
+    backPay: 'Back pay',
     kind: 'Kind',
     unit: 'won',
     name: 'Name on the payslip',

@@ -76,6 +76,8 @@ export default {
     title: '추가 지급·공제',
     add: '지급·공제 추가',
     edit: '지급·공제 수정',
+    addBackPay: '미지급 급여 추가',
+    backPay: '미지급 급여',
     kind: '종류',
     unit: '원',
     name: '명세서에 적을 이름',

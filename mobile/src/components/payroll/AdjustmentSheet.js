@@ -47,7 +47,7 @@ function RemoveAdjustmentButton({ storeId, adjustmentId, onRemoved }) {
 }
 
 /** Edits `adjustment` on the `draft` payslip, or adds it if it has no `id`. */
-export function AdjustmentSheet({ draft, adjustment: { id, ...fields }, onClose }) {
+export function AdjustmentSheet({ draft, adjustment: { id, ...fields }, onSaved, onClose }) {
   const { t } = useTranslation();
   const saveAdjustment = useSaveAdjustment(draft, id);
   const form = useSchemaForm({
@@ -56,6 +56,7 @@ export function AdjustmentSheet({ draft, adjustment: { id, ...fields }, onClose 
     async onSubmit(values) {
       await saveAdjustment(values);
       onClose();
+      onSaved?.();
     },
   });
   const kind = useWatch({ control: form.control, name: 'kind' });

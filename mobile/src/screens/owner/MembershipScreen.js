@@ -3,6 +3,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../api/staff';
 import { useStore } from '../../api/stores';
+import { BackPayButton } from '../../components/payroll/BackPayButton';
 import { EmploymentActions, LastDayNotice } from '../../components/staff/EmploymentActions';
 import { CurrentTerms, TermHistory } from '../../components/staff/MembershipTerms';
 import { useTenureLabel } from '../../components/staff/useTenureLabel';
@@ -66,6 +67,7 @@ function MembershipPage({ membership }) {
         <LastDayNotice membership={membership} />
         <CurrentTerms membership={membership} />
         <TermHistory membership={membership} />
+        {membership.status === 'ended' && <BackPayButton membership={membership} />}
         <EmploymentActions membership={membership} />
       </Scroll>
     </Page>
