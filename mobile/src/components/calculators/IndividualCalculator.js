@@ -1,64 +1,68 @@
 import { useState } from 'react';
 import { useJobs } from '../../api/calculators';
 import { useFormerStaff, useStaff } from '../../api/staff';
-import { QueryView } from '../ui';
+import { appendSelect, CalculatorQueryPage } from './CalculatorQueryPage';
 import { ManualForm, PrefilledForm } from './IndividualForm';
 import { MembershipPicker } from './MembershipPicker';
 
 function IndividualCalculator({
   kind,
+  layout,
   memberships,
   initialMembership = memberships[0],
   onLoadMore,
 }) {
   const [membershipId, setMembershipId] = useState(initialMembership?.id ?? null);
+  const picker = memberships.length > 0 && (
+    <MembershipPicker
+      memberships={memberships}
+      value={membershipId}
+      onChange={setMembershipId}
+      onLoadMore={onLoadMore}
+    />
+  );
+  const formLayout = appendSelect(layout, picker);
+  if (membershipId === null) return <ManualForm kind={kind} layout={formLayout} />;
   return (
-    <>
-      {memberships.length > 0 && (
-        <MembershipPicker
-          memberships={memberships}
-          value={membershipId}
-          onChange={setMembershipId}
-          onLoadMore={onLoadMore}
-        />
-      )}
-      {membershipId === null ? (
-        <ManualForm kind={kind} />
-      ) : (
-        <PrefilledForm key={`${kind}:${membershipId}`} kind={kind} membershipId={membershipId} />
-      )}
-    </>
+    <PrefilledForm
+      key={`${kind}:${membershipId}`}
+      kind={kind}
+      membershipId={membershipId}
+      layout={formLayout}
+    />
   );
 }
 
 /** Calculates from one of the worker's jobs, starting with the one at `storeId`. */
-export function WorkerCalculator({ kind, storeId }) {
+export function WorkerCalculator({ kind, storeId, layout }) {
   return (
-    <QueryView query={useJobs()}>
+    <CalculatorQueryPage layout={layout} query={useJobs()}>
       {({ items }) => (
         <IndividualCalculator
           kind={kind}
+          layout={layout}
           memberships={items.map((job) => ({ ...job, name: job.storeName }))}
           initialMembership={items.find((job) => job.storeId === storeId)}
         />
       )}
-    </QueryView>
+    </CalculatorQueryPage>
   );
 }
 
 /** Calculates for one of the store's current or former staff. */
-export function StaffMemberCalculator({ kind, storeId }) {
+export function StaffMemberCalculator({ kind, storeId, layout }) {
   const staff = useStaff(storeId);
   const formerStaff = useFormerStaff(storeId);
   return (
-    <QueryView query={staff}>
+    <CalculatorQueryPage layout={layout} query={staff}>
       {({ items }) => (
         <IndividualCalculator
           kind={kind}
+          layout={layout}
           memberships={[...items, ...(formerStaff.data?.items ?? [])]}
           onLoadMore={formerStaff.hasNextPage ? formerStaff.fetchNextPage : undefined}
         />
       )}
-    </QueryView>
+    </CalculatorQueryPage>
   );
 }

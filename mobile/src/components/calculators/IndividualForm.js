@@ -5,10 +5,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePrefill, useRunCalculation } from '../../api/calculators';
 import { useToday } from '../../utils/useNow';
-import { Button, DiscardGuard, Notice, QueryView } from '../ui';
+import { Button, FormPage, Notice } from '../ui';
 import { CalculatorInputs } from './CalculatorInputs';
+import { appendSelect, CalculatorQueryPage } from './CalculatorQueryPage';
 import { CalculatorWeekStepper } from './CalculatorWeekStepper';
 import { useCalculatorForm } from './useCalculatorForm';
+import { HasUnsavedChangesContext } from './useConfirmedChange';
 
 /** Refilling replaces typed values, so a changed last day offers it instead of doing it. */
 function RefillNotice({ form, prefilledLastDay, onRefill }) {
@@ -27,7 +29,7 @@ function RefillNotice({ form, prefilledLastDay, onRefill }) {
   );
 }
 
-function CalculatorForm({ kind, prefill: { membershipId, inputs, coverage }, onRefill }) {
+function CalculatorForm({ kind, layout, prefill: { membershipId, inputs, coverage }, onRefill }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
   const runCalculation = useRunCalculation();
@@ -42,7 +44,10 @@ function CalculatorForm({ kind, prefill: { membershipId, inputs, coverage }, onR
     <RefillNotice form={form} prefilledLastDay={inputs.lastDay} onRefill={onRefill} />
   );
   return (
-    <>
+    <FormPage form={form} submitLabel={t('calculators.calculate')} {...layout.pageProps}>
+      <HasUnsavedChangesContext value={form.hasUnsavedChanges}>
+        {layout.selects}
+      </HasUnsavedChangesContext>
       <CalculatorInputs
         form={form}
         kind={kind}
@@ -50,35 +55,34 @@ function CalculatorForm({ kind, prefill: { membershipId, inputs, coverage }, onR
         coverage={coverage}
         lastDayNotice={refillNotice}
       />
-      <Notice tone="bad" message={form.errorMessage} />
-      <Button
-        large
-        icon="calculator-outline"
-        label={t('calculators.calculate')}
-        onPress={form.submit}
-      />
-      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </>
+    </FormPage>
   );
 }
 
-export function ManualForm({ kind }) {
+export function ManualForm({ kind, layout }) {
   const inputs = { lastDay: useToday(), attendedAll: true };
-  return <CalculatorForm key={kind} kind={kind} prefill={{ inputs }} />;
+  return <CalculatorForm key={kind} kind={kind} layout={layout} prefill={{ inputs }} />;
 }
 
-export function PrefilledForm({ kind, membershipId }) {
+export function PrefilledForm({ kind, membershipId, layout }) {
   const today = useToday();
   const [date, setDate] = useState();
   const prefillQuery = usePrefill(membershipId, { kind, date });
+  const weekStepper = kind === 'weekly' && (
+    <CalculatorWeekStepper date={date ?? today} onChange={setDate} />
+  );
+  const formLayout = appendSelect(layout, weekStepper);
   return (
-    <>
-      {kind === 'weekly' && <CalculatorWeekStepper date={date ?? today} onChange={setDate} />}
-      <QueryView query={prefillQuery}>
-        {(prefill) => (
-          <CalculatorForm key={date} kind={kind} prefill={prefill} onRefill={setDate} />
-        )}
-      </QueryView>
-    </>
+    <CalculatorQueryPage query={prefillQuery} layout={formLayout}>
+      {(prefill) => (
+        <CalculatorForm
+          key={date}
+          kind={kind}
+          layout={formLayout}
+          prefill={prefill}
+          onRefill={setDate}
+        />
+      )}
+    </CalculatorQueryPage>
   );
 }

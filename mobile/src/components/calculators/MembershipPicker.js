@@ -2,6 +2,7 @@ import { normalizeText } from '@dangbeon/rules/typedInput.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldFrame, Input, ListRow, RowGroup, Sheet } from '../ui';
+import { useConfirmedChange } from './useConfirmedChange';
 
 const PAGE_SIZE = 20;
 const MIN_SEARCHABLE_COUNT = 8;
@@ -27,8 +28,9 @@ function MembershipRow({ membership, onPress }) {
   return <ListRow icon="document-text-outline" title={name} detail={detail} onPress={onPress} />;
 }
 
-function MembershipSheet({ memberships, onLoadMore, onSelect, onClose }) {
+function MembershipSheet({ memberships, value, onLoadMore, onSelect, onClose }) {
   const { t } = useTranslation();
+  const { requestChange, discardSheet } = useConfirmedChange(value, onSelect);
   const [searchText, setSearchText] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const searchTerm = normalizeText(searchText).toLowerCase();
@@ -52,18 +54,19 @@ function MembershipSheet({ memberships, onLoadMore, onSelect, onClose }) {
         />
       )}
       <RowGroup>
-        <MembershipRow membership={null} onPress={() => onSelect(null)} />
+        <MembershipRow membership={null} onPress={() => requestChange(null)} />
         {matches.slice(0, visibleCount).map((membership) => (
           <MembershipRow
             key={membership.id}
             membership={membership}
-            onPress={() => onSelect(membership.id)}
+            onPress={() => requestChange(membership.id)}
           />
         ))}
       </RowGroup>
       {(hasHiddenMatches || onLoadMore) && (
         <Button variant="plain" label={t('calculators.source.more')} onPress={showMore} />
       )}
+      {discardSheet}
     </Sheet>
   );
 }
@@ -92,6 +95,7 @@ export function MembershipPicker({ memberships, value, onChange, onLoadMore }) {
       {isOpen && (
         <MembershipSheet
           memberships={memberships}
+          value={value}
           onLoadMore={onLoadMore}
           onSelect={selectMembership}
           onClose={() => setIsOpen(false)}

@@ -4,20 +4,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunStoreCalculation, useStorePrefills } from '../../api/calculators';
 import { useToday } from '../../utils/useNow';
-import { Button, DateInput, FieldFrame, QueryList, StateMessage, Text } from '../ui';
+import {
+  Button,
+  DateInput,
+  DiscardGuard,
+  FieldFrame,
+  Page,
+  QueryList,
+  StateMessage,
+  Text,
+} from '../ui';
 import { CalculatorInputsSheet } from './CalculatorInputs';
 import { CalculatorWeekStepper } from './CalculatorWeekStepper';
 import { applyOverride, setOverride } from './overrides';
 import { PersonInputsCard } from './PersonCards';
+import { HasUnsavedChangesContext } from './useConfirmedChange';
 
-/** The scrolling list of everyone's prefilled inputs, below `header`. */
-export function StoreCalculator({ kind, storeId, header }) {
+/** The page that lists everyone's prefilled inputs. */
+export function StoreCalculator({ kind, storeId, layout }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
   const [date, setDate] = useState(useToday());
   const [dateText, setDateText] = useState(date);
   const [overridesByDate, setOverridesByDate] = useState({});
   const [openPerson, setOpenPerson] = useState(null);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const prefills = useStorePrefills(storeId, { kind, date });
   const runCalculation = useRunStoreCalculation(storeId);
 
@@ -34,17 +45,21 @@ export function StoreCalculator({ kind, storeId, header }) {
   function saveInputs(inputs) {
     const dateOverrides = setOverride(overrides, openPerson.membershipId, inputs);
     setOverridesByDate({ ...overridesByDate, [date]: dateOverrides });
+    setHasUnsavedChanges(true);
   }
 
   async function calculateAndOpen() {
     const run = await runCalculation({ kind, date, overrides });
+    setHasUnsavedChanges(false);
     linkTo(`/calculations/${run.id}`);
   }
 
   const dateLabel = t('calculators.staff.lastDay');
   const listHeader = (
     <>
-      {header}
+      <HasUnsavedChangesContext value={hasUnsavedChanges}>
+        {layout.selects}
+      </HasUnsavedChangesContext>
       {kind === 'weekly' ? (
         <CalculatorWeekStepper date={date} onChange={setDate} />
       ) : (
@@ -57,22 +72,20 @@ export function StoreCalculator({ kind, storeId, header }) {
           />
         </FieldFrame>
       )}
-      {people.length > 0 && (
-        <>
-          <Button
-            large
-            icon="calculator-outline"
-            label={t('calculators.calculate')}
-            disabled={!isDateValid}
-            onPress={calculateAndOpen}
-          />
-          <Text color="secondary">{t('calculators.staff.hint')}</Text>
-        </>
-      )}
+      {people.length > 0 && <Text color="secondary">{t('calculators.staff.hint')}</Text>}
     </>
   );
+  const footer = people.length > 0 && (
+    <Button
+      large
+      label={t('calculators.calculate')}
+      disabled={!isDateValid}
+      onPress={calculateAndOpen}
+    />
+  );
+
   return (
-    <>
+    <Page footer={footer} {...layout.pageProps}>
       <QueryList
         query={prefills}
         items={people}
@@ -100,6 +113,7 @@ export function StoreCalculator({ kind, storeId, header }) {
           onClose={() => setOpenPerson(null)}
         />
       )}
-    </>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Page>
   );
 }

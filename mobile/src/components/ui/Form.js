@@ -8,7 +8,7 @@ import { Page } from './Page';
 import { Scroll } from './Scroll';
 import { ConfirmSheet, Sheet } from './Sheet';
 
-function DiscardSheet(props) {
+export function DiscardSheet(props) {
   const { t } = useTranslation();
   return (
     <ConfirmSheet

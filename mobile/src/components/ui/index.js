@@ -6,7 +6,7 @@ export { Chip, ChipSelect } from './Chips';
 export { DateInput, TimeInput } from './DateTimeInput';
 export { Field, ToggleField } from './Field';
 export { FieldFrame } from './FieldFrame';
-export { DiscardGuard, FormPage, FormSheet } from './Form';
+export { DiscardGuard, DiscardSheet, FormPage, FormSheet } from './Form';
 export { Hero, HeroFigures } from './Hero';
 export { Icon, IconSquare } from './Icon';
 export { Input, NumberInput } from './Input';

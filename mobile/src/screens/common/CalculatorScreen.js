@@ -3,67 +3,50 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../api/stores';
 import { useMe } from '../../api/users';
+import { CalculatorQueryPage } from '../../components/calculators/CalculatorQueryPage';
+import {
+  KindSelect,
+  OwnedStoreSelect,
+  SCOPES,
+  ScopeSelect,
+} from '../../components/calculators/CalculatorSelects';
 import {
   StaffMemberCalculator,
   WorkerCalculator,
 } from '../../components/calculators/IndividualCalculator';
 import { ManualForm } from '../../components/calculators/IndividualForm';
-import { KindSelect } from '../../components/calculators/KindSelect';
 import { StoreCalculator } from '../../components/calculators/StoreCalculator';
-import { ChipSelect, IconButton, Page, QueryView, Scroll, Segments } from '../../components/ui';
-
-const SCOPES = ['store', 'individual'];
+import { IconButton } from '../../components/ui';
 
 /** A link can carry any text, so an unknown value selects the first option. */
 function resolveOption(options, value) {
   return options.includes(value) ? value : options[0];
 }
 
-function OwnerCalculator({ stores, store, kind, scope, kindSelect, onChange }) {
-  const { t } = useTranslation();
-  if (!store) {
-    return (
-      <Scroll isForm>
-        {kindSelect}
-        <ManualForm kind={kind} />
-      </Scroll>
-    );
-  }
+function OwnerCalculator({ stores, kind, layout, params, onChangeParams }) {
+  const store = stores.find(({ id }) => id === params.storeId) ?? stores[0];
+  if (!store) return <ManualForm kind={kind} layout={layout} />;
+
+  const scope = resolveOption(SCOPES, params.scope);
+  const Calculator = scope === 'store' ? StoreCalculator : StaffMemberCalculator;
+  const pageProps = { ...layout.pageProps, overline: store.name };
   const selects = (
     <>
       {stores.length > 1 && (
-        <ChipSelect
-          scrolls
-          label={t('calculators.store')}
-          options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+        <OwnedStoreSelect
+          stores={stores}
           value={store.id}
-          onChange={(storeId) => onChange({ storeId })}
+          onChange={(storeId) => onChangeParams({ storeId })}
         />
       )}
-      {kindSelect}
-      <Segments
-        label={t('calculators.scope')}
-        options={SCOPES.map((value) => ({ value, label: t(`calculators.scopes.${value}`) }))}
-        value={scope}
-        onChange={(value) => onChange({ scope: value })}
-      />
+      {layout.selects}
+      <ScopeSelect value={scope} onChange={(value) => onChangeParams({ scope: value })} />
     </>
   );
-  if (scope === 'store') {
-    return (
-      <StoreCalculator
-        key={`${kind}:${store.id}`}
-        kind={kind}
-        storeId={store.id}
-        header={selects}
-      />
-    );
-  }
+  // The chosen person outlasts a change of kind; a store run's edits do not.
+  const stateKey = scope === 'store' ? `${kind}:${store.id}` : store.id;
   return (
-    <Scroll isForm>
-      {selects}
-      <StaffMemberCalculator key={store.id} kind={kind} storeId={store.id} />
-    </Scroll>
+    <Calculator key={stateKey} kind={kind} storeId={store.id} layout={{ pageProps, selects }} />
   );
 }
 
@@ -72,13 +55,7 @@ export function CalculatorScreen({ navigation, route: { params = {} } }) {
   const linkTo = useLinkTo();
   const isOwner = useMe().role === 'owner';
   const storesQuery = useStores();
-  const ownedStores = (isOwner && storesQuery.data?.items) || [];
-  const store = ownedStores.find(({ id }) => id === params.storeId) ?? ownedStores[0];
   const kind = resolveOption(CALCULATION_KINDS, params.kind);
-
-  const kindSelect = (
-    <KindSelect value={kind} onChange={(value) => navigation.setParams({ kind: value })} />
-  );
   const savedButton = (
     <IconButton
       icon="bookmarks-outline"
@@ -86,27 +63,25 @@ export function CalculatorScreen({ navigation, route: { params = {} } }) {
       onPress={() => linkTo('/calculations')}
     />
   );
+  const layout = {
+    pageProps: { title: t('calculators.title'), actions: savedButton },
+    selects: (
+      <KindSelect value={kind} onChange={(value) => navigation.setParams({ kind: value })} />
+    ),
+  };
+
+  if (!isOwner) return <WorkerCalculator kind={kind} storeId={params.storeId} layout={layout} />;
   return (
-    <Page title={t('calculators.title')} overline={store?.name} actions={savedButton}>
-      {isOwner ? (
-        <QueryView query={storesQuery} fillsPage>
-          {({ items }) => (
-            <OwnerCalculator
-              stores={items}
-              store={store}
-              kind={kind}
-              scope={resolveOption(SCOPES, params.scope)}
-              kindSelect={kindSelect}
-              onChange={navigation.setParams}
-            />
-          )}
-        </QueryView>
-      ) : (
-        <Scroll isForm>
-          {kindSelect}
-          <WorkerCalculator kind={kind} storeId={params.storeId} />
-        </Scroll>
+    <CalculatorQueryPage query={storesQuery} layout={layout}>
+      {({ items }) => (
+        <OwnerCalculator
+          stores={items}
+          kind={kind}
+          layout={layout}
+          params={params}
+          onChangeParams={navigation.setParams}
+        />
       )}
-    </Page>
+    </CalculatorQueryPage>
   );
 }
