@@ -26,7 +26,7 @@ export default {
   signOut: {
     title: '로그아웃할까요?',
     message: '이 기기에 저장된 내 정보와 근무 알림이 지워져요. 계정은 그대로 남아요.',
-    unsentChecks_other:
+    unsentChecks:
       '아직 보내지 못한 출퇴근 기록이 {{count}}건 있어요. 이 기기에서 다시 로그인하면 전송돼요.',
   },
   profile: {

@@ -85,7 +85,7 @@ export default {
     add: '기록 추가',
     emptyTitle: '이날은 기록이 없어요',
     emptyBody: '직원이 출근하면 여기에 보여요. 찍지 않고 일한 직원이 있다면 기록을 추가해 주세요.',
-    flaggedCount_other: '확인할 기록이 {{count}}건 있어요',
+    flaggedCount: '확인할 기록이 {{count}}건 있어요',
   },
   record: {
     title: '출퇴근 상세',

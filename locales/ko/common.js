@@ -49,7 +49,7 @@ export default {
     offlineBody: '인터넷에 다시 연결되면 바로 불러올게요.',
     offlineStrip: '오프라인이에요. 마지막으로 저장된 내용을 보여 드려요.',
     unreachableStrip: '서버에 연결할 수 없어 마지막으로 저장된 내용을 보여 드려요.',
-    unsentChecks_other: '전송 대기 중인 출퇴근 {{count}}건',
+    unsentChecks: '전송 대기 중인 출퇴근 {{count}}건',
     notFoundTitle: '페이지를 찾을 수 없어요',
     notFoundBody: '오래된 링크이거나 다른 계정의 링크일 수 있어요.',
     goHome: '홈으로',

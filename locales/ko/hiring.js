@@ -50,7 +50,7 @@ export default {
   invites: {
     title: '직원 초대',
     validity: '유효 기간',
-    days_other: '{{count}}일',
+    days: '{{count}}일',
     create: '초대 만들기',
     emptyTitle: '함께 일하는 직원을 초대해요',
     emptyBody:
@@ -64,7 +64,7 @@ export default {
     revoke: '초대 중지',
     revokeTitle: '초대를 중지할까요?',
     revokeBody: '코드, 링크, QR 코드를 더는 쓸 수 없어요. 이미 신청한 사람은 지원자 목록에 남아요.',
-    waiting_other: '{{count}}명이 수락을 기다리고 있어요.',
+    waiting: '{{count}}명이 수락을 기다리고 있어요.',
     review: '지원자 보기',
   },
   join: {

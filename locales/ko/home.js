@@ -4,12 +4,12 @@ export default {
   createStore: '매장 만들기',
   emptyTitle: '첫 매장을 등록해 보세요',
   emptyBody: '매장 위치와 출퇴근 방법을 정하면 직원을 뽑고 근무표를 짤 수 있어요.',
-  storeCount_other: '매장 {{count}}곳',
-  staffCount_other: '직원 {{count}}명',
+  storeCount: '매장 {{count}}곳',
+  staffCount: '직원 {{count}}명',
   waiting: {
-    applications_other: '지원 {{count}}건',
-    requests_other: '요청 {{count}}건',
-    flagged_other: '확인할 기록 {{count}}건',
+    applications: '지원 {{count}}건',
+    requests: '요청 {{count}}건',
+    flagged: '확인할 기록 {{count}}건',
   },
   dashboard: {
     title: '매장 현황',

@@ -1,6 +1,6 @@
 export default {
   team: '단체방',
-  teamOverline_other: '매장 단체방 · {{count}}명',
+  teamOverline: '매장 단체방 · {{count}}명',
   deletedAccount: '탈퇴한 사용자',
   photo: '사진',
   yesterday: '어제',

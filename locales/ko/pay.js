@@ -10,7 +10,7 @@ export default {
   allStores: '전체 매장',
   byStore: '매장별 급여',
   storeDetail: '{{from, monthDay}} ~ {{to, monthDay}} · {{payDate, monthDay}} 지급',
-  storeCount_other: '매장 {{count}}곳',
+  storeCount: '매장 {{count}}곳',
   expectedNet: '예상 실수령액',
   earned: '지금까지 번 돈',
   toCome: '앞으로 벌 돈',
@@ -27,7 +27,7 @@ export default {
   gross: '세전 급여',
   totalDeductions: '공제',
   net: '실수령액',
-  unconfirmed_other: '{{amount, won}}은 미확정이에요. 사장님이 확인할 기록이 {{count}}건 남았어요.',
+  unconfirmed: '{{amount, won}}은 미확정이에요. 사장님이 확인할 기록이 {{count}}건 남았어요.',
   belowMinimumWage: '시급 {{hourlyWage, won}}이 최저임금 {{minimumWage, won}}보다 낮아요.',
   card: {
     title: '이번 달 예상 급여',

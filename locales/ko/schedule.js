@@ -7,7 +7,7 @@ export default {
   choosePerson: '사람 고르기',
   lengthWithBreak: '{{minutes, duration}} + 휴게 {{breakMin}}분',
   lengthWithoutBreak: '{{minutes, duration}}, 휴게 없음',
-  draftCount_other: '임시 {{count}}개',
+  draftCount: '임시 {{count}}개',
   status: {
     draft: '임시',
     published: '게시됨',
@@ -30,7 +30,7 @@ export default {
     leave: '휴무, 근무 추가',
     leaveShort: '휴무',
     hasWarning: '주의 사항 있음',
-    headcount_other: '{{count}}명',
+    headcount: '{{count}}명',
   },
   dayState: {
     free: '근무 없음',
@@ -88,12 +88,12 @@ export default {
   },
   copy: {
     action: '지난주 복사',
-    done_other: '근무 {{count}}개를 임시로 복사했어요',
+    done: '근무 {{count}}개를 임시로 복사했어요',
     emptyWeek: '이전 주에 복사할 근무가 없어요.',
     alreadyCopied: '이미 복사한 주예요',
   },
   skipped: {
-    title_other: '근무 {{count}}개는 복사하지 않았어요',
+    title: '근무 {{count}}개는 복사하지 않았어요',
     overlap: '다른 근무와 겹쳐요',
     notEmployed: '그날은 이 매장 직원이 아니에요',
     leave: '승인된 휴무일이에요',
@@ -101,12 +101,12 @@ export default {
   },
   discard: {
     action: '임시 근무 모두 삭제',
-    title_other: '임시 근무 {{count}}개를 삭제할까요?',
+    title: '임시 근무 {{count}}개를 삭제할까요?',
     body: '게시된 근무와 다른 주는 그대로 남아요.',
   },
   publish: {
     action: '게시하기',
-    done_other: '근무 {{count}}개를 게시하고 직원에게 알렸어요.',
+    done: '근무 {{count}}개를 게시하고 직원에게 알렸어요.',
     warningTitle: '이대로 게시할까요?',
     warningBody: '주의할 점이 있어요. 게시하면 직원에게 바로 알려요.',
   },
@@ -119,7 +119,7 @@ export default {
     night: '야간수당',
     overtime: '연장근로수당',
     holiday: '휴일근로수당',
-    openShifts_other: '빈 근무 {{count}}개는 담당자가 정해지면 더해져요.',
+    openShifts: '빈 근무 {{count}}개는 담당자가 정해지면 더해져요.',
     basis: '모두 근무표대로 일했을 때의 공제 전 급여예요. 사업주 부담 보험료는 빠져 있어요.',
   },
   noStaff: {
@@ -134,7 +134,7 @@ export default {
   },
   own: {
     title: '내 근무',
-    shiftCount_other: '근무 {{count}}개',
+    shiftCount: '근무 {{count}}개',
     emptyTitle: '이 주에는 근무가 없어요',
     emptyBody: '사장님이 근무표를 게시하면 알려 드려요.',
     viewRecord: '출퇴근 기록 보기',

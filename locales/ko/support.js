@@ -8,7 +8,7 @@ export default {
   closed: '문의를 종료했어요',
   desk: {
     title: '문의 관리',
-    openCount_other: '진행 중인 문의 {{count}}건',
+    openCount: '진행 중인 문의 {{count}}건',
     filter: '상태',
     open: '진행 중',
     closed: '종료',

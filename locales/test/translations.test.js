@@ -4,18 +4,19 @@ import en from '../en/index.js';
 import { formatsByLanguage, getTranslator } from '../index.js';
 import ko from '../ko/index.js';
 
-/** Korean has one plural form, so `_one` keys exist only in English. */
 function listKeys(resource, prefix = '') {
   return Object.entries(resource)
     .flatMap(([key, value]) =>
       typeof value === 'string' ? [prefix + key] : listKeys(value, `${prefix}${key}.`),
     )
-    .filter((key) => !key.endsWith('_one'))
     .sort();
 }
 
-test('English and Korean define the same keys', () => {
-  assert.deepEqual(listKeys(ko), listKeys(en));
+// Hermes has no Intl.PluralRules, so i18next looks for `_one` in every language. A Korean `_other`
+// key would fall back to English for a count of 1; a key without a suffix matches every count.
+test('Korean defines every English key, without its plural suffix', () => {
+  const englishKeys = listKeys(en).map((key) => key.replace(/_(one|other)$/, ''));
+  assert.deepEqual(listKeys(ko), [...new Set(englishKeys)].sort());
 });
 
 test('an interpolated value is not interpreted as a template', () => {
