@@ -10,6 +10,19 @@ import * as Location from 'expo-location';
 
 const FIX_TIMEOUT_MS = 8000;
 
+let wasPermissionRefused = false;
+
+async function requestPermission() {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  wasPermissionRefused = !granted;
+  return granted;
+}
+
+/** Android would prompt again right after a refusal, and treats the second refusal as final. */
+export async function requestPermissionUnlessRefused() {
+  if (!wasPermissionRefused) await requestPermission();
+}
+
 async function requestFix() {
   try {
     const { coords, mocked = false } = await Location.getCurrentPositionAsync({
@@ -30,8 +43,7 @@ async function requestFix() {
 /** @type {LocationService} */
 export const location = {
   async getPosition() {
-    const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) return { failure: 'denied' };
+    if (!(await requestPermission())) return { failure: 'denied' };
     let timer;
     const timeout = new Promise((resolve) => {
       timer = setTimeout(() => resolve({ failure: 'timeout' }), FIX_TIMEOUT_MS);

@@ -3,6 +3,7 @@ import {
   configure,
   fetch as fetchNetworkState,
 } from '@react-native-community/netinfo';
+import { requestPermissionUnlessRefused } from './location';
 
 /**
  * @typedef {object} WifiService
@@ -11,6 +12,13 @@ import {
  * @typedef {object} ConnectionService
  * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe Returns the unsubscriber.
  */
+
+async function getBssid() {
+  // Both systems withhold the BSSID from an app without the location permission.
+  await requestPermissionUnlessRefused();
+  // Naming the interface makes NetInfo query the system instead of returning its cached state.
+  return (await fetchNetworkState('wifi')).details?.bssid ?? null;
+}
 
 /** @returns {{ wifi: WifiService, connection: ConnectionService }} */
 export function createNetworkServices(serverUrl) {
@@ -21,10 +29,7 @@ export function createNetworkServices(serverUrl) {
     reachabilityTest: async (response) => response.ok,
   });
   return {
-    wifi: {
-      // Naming the interface makes NetInfo query the system instead of returning its cached state.
-      getBssid: async () => (await fetchNetworkState('wifi')).details?.bssid ?? null,
-    },
+    wifi: { getBssid },
     connection: {
       subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
     },

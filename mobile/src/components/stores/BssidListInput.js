@@ -8,19 +8,11 @@ import { Button, Column, IconButton, Input, Notice, Row } from '../ui';
 /** `value` holds the typed text of each BSSID. */
 export function BssidListInput({ value, onChange, hasError }) {
   const { t } = useTranslation();
-  const { wifi, location } = useServices();
+  const { wifi } = useServices();
   const [noticeKey, setNoticeKey] = useState(null);
 
-  /** Phones withhold the BSSID without location permission, which a position request asks for. */
-  async function readBssidWithPermission() {
-    const bssid = await readBssid(wifi);
-    if (bssid) return bssid;
-    await location.getPosition();
-    return readBssid(wifi);
-  }
-
   async function addCurrentNetwork() {
-    const bssid = await readBssidWithPermission();
+    const bssid = await readBssid(wifi);
     if (!bssid) setNoticeKey('stores.form.bssidUnreadable');
     else if (value.map(parseBssid).includes(bssid)) setNoticeKey('stores.form.bssidListed');
     else {
