@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { deletePhotoFile, savePhotoFile } from './photoFile';
 
 /**
@@ -8,6 +9,7 @@ import { deletePhotoFile, savePhotoFile } from './photoFile';
  *   `photos` is empty if the user cancelled.
  */
 
+const IOS_DISMISSAL_MS = 600;
 const SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
 
 const PRESETS = {
@@ -29,6 +31,11 @@ async function shrinkPhoto(sourceUri, maxSide) {
   return { uri, width, height };
 }
 
+/** iOS returns the assets while its picker is still sliding away. Closing a Modal then freezes the app. */
+async function waitForPickerDismissal() {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+}
+
 /**
  * The library opens in the system's picker, which needs no permission.
  * @param {'library' | 'camera'} source
@@ -47,6 +54,7 @@ export async function pickPhotos(source, purpose) {
   const photos = [];
   try {
     const { assets } = await launchPicker({ mediaTypes: ['images'], ...pickerOptions });
+    await waitForPickerDismissal();
     // One at a time: a decoded 50-megapixel photo takes 200 MB.
     for (const asset of assets ?? []) photos.push(await shrinkPhoto(asset.uri, maxSide));
     return { photos };

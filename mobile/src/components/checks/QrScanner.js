@@ -1,11 +1,11 @@
 import { parseQrCode } from '@dangbeon/rules/checkProof.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACE } from '../../constants/theme';
 import { loadQrCamera } from '../../device/loadQrCamera';
-import { Button, Text } from '../ui';
+import { Button, Overlay, Text } from '../ui';
 
 const FRAME_SIZE = 240;
 const CORNER_WIDTH = 4;
@@ -46,13 +46,7 @@ export function QrScanner({ onFinish }) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('checks.scanner.title')}
-      onRequestClose={cancelScan}
-    >
+    <Overlay label={t('checks.scanner.title')} onClose={cancelScan}>
       <View style={styles.screen}>
         {camera && (
           <camera.QrCamera
@@ -83,7 +77,7 @@ export function QrScanner({ onFinish }) {
           <Button variant="secondary" label={t('common.cancel')} onPress={cancelScan} />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACE } from '../../constants/theme';
-import { Column, IconButton, Notice, Photo, Row, Text } from '../ui';
+import { Column, IconButton, Notice, Overlay, Photo, Row, Text } from '../ui';
 import { ZoomableView } from './ZoomableView';
 
 export function PhotoViewer({ url, title, caption, onClose }) {
@@ -13,13 +13,7 @@ export function PhotoViewer({ url, title, caption, onClose }) {
   const insets = useSafeAreaInsets();
   const [hasFailed, setHasFailed] = useState(false);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
       <View style={styles.backdrop}>
         <ZoomableView>
@@ -47,7 +41,7 @@ export function PhotoViewer({ url, title, caption, onClose }) {
           <Notice tone="bad" message={hasFailed && t('photos.loadFailed')} />
         </Column>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -26,7 +26,14 @@ export function Input({
   }
 
   return (
-    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        trailing && styles.withTrailing,
+        isFocused && styles.focused,
+        hasError && styles.invalid,
+      ]}
+    >
       {icon && <Icon name={icon} size={18} color="secondary" />}
       <TextInput
         aria-label={label}
@@ -69,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  withTrailing: { gap: 0, paddingRight: SPACE.xxs },
   focused: { borderColor: colors.action },
   invalid: { borderColor: colors.badSolid },
   // Mobile Safari zooms into a field whose font is under 16 px. The box's border shows the focus.

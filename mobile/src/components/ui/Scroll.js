@@ -20,6 +20,8 @@ export function useRefreshControl() {
       refreshing={isRefreshing}
       onRefresh={refetchQueries}
       tintColor={colors.action}
+      colors={[colors.action]}
+      progressBackgroundColor={colors.card}
     />
   );
 }

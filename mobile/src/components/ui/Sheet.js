@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ToastProvider } from './Toast';
 
@@ -16,17 +17,11 @@ export function Sheet({ title, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <ToastProvider>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -49,7 +44,7 @@ export function Sheet({ title, footer, onClose, children }) {
           </View>
         </KeyboardAvoidingView>
       </ToastProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

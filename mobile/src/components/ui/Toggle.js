@@ -17,7 +17,8 @@ export function Toggle({ label, detail, icon, value, onChange }) {
         <ListRow icon={icon} title={label} detail={detail} />
       </Pressable>
       <Switch
-        aria-label={label}
+        // Android ignores `aria-label` on a Switch.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.actionSolid, false: colors.secondary }}

@@ -14,6 +14,7 @@ export { Column, Hairline, Row } from './Layout';
 export { ListRow, MoneyRow, PersonRow } from './ListRow';
 export { LoadingCards } from './LoadingCards';
 export { Notice } from './Notice';
+export { Overlay } from './Overlay';
 export { Page } from './Page';
 export { Photo } from './Photo';
 export { CountBadge, Pill } from './Pill';
