@@ -25,7 +25,8 @@ function isOpen(record) {
 }
 
 function createLocalRecord(storeId, shift, fields) {
-  return { storeId, shiftId: shift?.id ?? null, checkOut: null, outMethod: null, ...fields };
+  const state = fields.checkOut ? 'left' : 'working';
+  return { storeId, shiftId: shift?.id ?? null, state, checkOut: null, outMethod: null, ...fields };
 }
 
 function closeOpenRecord(shifts, records, checkOut, outMethod) {
@@ -71,6 +72,13 @@ function applyUnsentCheck(shifts, records, { storeId, kind, capturedAt, proof })
   return [record, ...closedRecords.filter((other) => other !== previous)];
 }
 
+/** Returns the records as they will be once the server has `unsentChecks`. */
+export function applyUnsentChecks({ shifts, records: storedRecords }, unsentChecks) {
+  let records = storedRecords;
+  for (const check of unsentChecks) records = applyUnsentCheck(shifts, records, check);
+  return records;
+}
+
 function describeRecordDuty(record, shifts, records, now) {
   const coveredShifts = listCoveredShifts(record, shifts, records);
   const duty = {
@@ -108,8 +116,7 @@ export function getDutyStartAt(duty) {
  * @returns {Duty[]}
  */
 export function listDuties({ shifts, records: storedRecords, unsentChecks }, now) {
-  let records = storedRecords;
-  for (const check of unsentChecks) records = applyUnsentCheck(shifts, records, check);
+  const records = applyUnsentChecks({ shifts, records: storedRecords }, unsentChecks);
 
   const recordDuties = records
     .filter(hasCheckIn)

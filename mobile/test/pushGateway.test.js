@@ -16,6 +16,7 @@ import { defineBackgroundSync } from '../src/device/backgroundSync';
 import { createPushGateway } from '../src/device/pushGateway';
 import { ServicesContext } from '../src/device/ServicesContext';
 import { syncNotifications } from '../src/store/backgroundNotifications';
+import { CheckQueueProvider } from '../src/store/CheckQueueProvider';
 import { saveCredentials } from '../src/store/credentials';
 import { LiveProvider } from '../src/store/LiveProvider';
 import { SessionProvider, useSession } from '../src/store/SessionProvider';
@@ -58,7 +59,9 @@ function NotificationEffects() {
     <LiveProvider>
       <PushRegistration />
       <PushDelivery />
-      <ShiftReminders />
+      <CheckQueueProvider>
+        <ShiftReminders />
+      </CheckQueueProvider>
     </LiveProvider>
   );
 }

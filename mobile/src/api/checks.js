@@ -30,6 +30,10 @@ export function useDutyQuery() {
   });
 }
 
+export async function fetchDuty(requestConfig) {
+  return parseDuty(await http.get('/me/duty', requestConfig));
+}
+
 /**
  * `token` is explicit so that a queue never sends with the token of whoever signed in since.
  * @param {import('../store/checkQueue').Check} check

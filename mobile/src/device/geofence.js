@@ -25,7 +25,7 @@ async function promptOnArrival(storeId) {
   if (!prompt || prompt.shiftId === (await AsyncStorage.getItem(LAST_PROMPT_KEY))) return;
   await AsyncStorage.setItem(LAST_PROMPT_KEY, prompt.shiftId);
   await scheduleNotificationAsync({
-    content: { title: prompt.title, body: prompt.body, data: { link: '/check' } },
+    content: { title: prompt.title, body: prompt.body, sound: true, data: { link: '/check' } },
     trigger: { channelId: 'reminders' },
   });
 }

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { cacheDutyRecord, postCheck } from '../api/checks';
 import { refreshForEvents } from '../api/invalidation';
 import { reportError } from '../device/errorReporting';
@@ -56,5 +56,9 @@ export function CheckQueueProvider({ children }) {
 export function useCheckQueue() {
   const queue = use(CheckQueueContext);
   const { pending, refused, liveCheckId } = useSyncExternalStore(queue.subscribe, queue.getState);
-  return { ...queue, refused, waiting: pending.filter((check) => check.id !== liveCheckId) };
+  const waiting = useMemo(
+    () => pending.filter((check) => check.id !== liveCheckId),
+    [pending, liveCheckId],
+  );
+  return { ...queue, refused, waiting };
 }

@@ -1,19 +1,22 @@
 import { i18n } from '@dangbeon/locales';
 import { getLocales } from 'expo-localization';
+import { fetchDuty } from '../api/checks';
 import { configureHttp, http } from '../api/http';
+import { loadStoredChecks } from './checkQueue';
 import { loadCredentials } from './credentials';
 import { loadLanguageSetting, resolveLanguage } from './languageSetting';
 import { createPushFeed } from './pushFeed';
 import { scheduleShiftReminders } from './shiftReminders';
 
-async function refreshReminders(push, requestConfig) {
+async function refreshReminders({ push, storage }, userId, requestConfig) {
   const { role } = await http.get('/me', requestConfig);
   if (role !== 'worker') return;
-  const [duty, settings] = await Promise.all([
-    http.get('/me/duty', requestConfig),
+  const [duty, settings, { pending }] = await Promise.all([
+    fetchDuty(requestConfig),
     http.get('/notifications/settings', requestConfig),
+    loadStoredChecks(storage, userId),
   ]);
-  await scheduleShiftReminders(push, { duty, settings, t: i18n.t });
+  await scheduleShiftReminders(push, { duty, unsentChecks: pending, settings, t: i18n.t });
 }
 
 /**
@@ -31,7 +34,7 @@ export async function syncNotifications(services) {
   const requestConfig = { headers: { Authorization: `Bearer ${credentials.token}` } };
   try {
     await feed.fetchMissedMessages(requestConfig);
-    await refreshReminders(services.push, requestConfig);
+    await refreshReminders(services, credentials.userId, requestConfig);
   } catch (error) {
     if (error.status !== 401) throw error;
     // The session was revoked while the app was closed.

@@ -23,6 +23,17 @@ import { createObservableState } from '../utils/observableState';
 /** Stored per user as `{ version, pending: Check[], refused: Array<Check & { message }> }`. */
 const FORMAT_VERSION = 1;
 
+function getStorageKey(userId) {
+  return `dangbeon.checks.${userId}`;
+}
+
+/** @returns {Promise<{ pending: Check[], refused: object[] }>} */
+export async function loadStoredChecks(storage, userId) {
+  const { pending = [], refused = [] } =
+    JSON.parse(await storage.getItem(getStorageKey(userId))) ?? {};
+  return { pending, refused };
+}
+
 /**
  * One user's ordered, durable queue of checks.
  * @param {object} options
@@ -30,7 +41,6 @@ const FORMAT_VERSION = 1;
  * @param {() => boolean} options.isOnline
  */
 export function createCheckQueue({ storage, userId, sendCheck, isOnline }) {
-  const storageKey = `dangbeon.checks.${userId}`;
   const { getState, setState, subscribe } = createObservableState({
     pending: [],
     refused: [],
@@ -41,8 +51,8 @@ export function createCheckQueue({ storage, userId, sendCheck, isOnline }) {
   let isSending = false;
 
   async function loadState() {
-    const stored = JSON.parse(await storage.getItem(storageKey));
-    if (stored) setState({ ...getState(), pending: stored.pending, refused: stored.refused });
+    const storedChecks = await loadStoredChecks(storage, userId);
+    setState({ ...getState(), ...storedChecks });
   }
 
   /** Returns false if the phone could not store the change, which then lives only in memory. */
@@ -53,7 +63,7 @@ export function createCheckQueue({ storage, userId, sendCheck, isOnline }) {
     const { pending, refused } = getState();
     try {
       await storage.setItem(
-        storageKey,
+        getStorageKey(userId),
         JSON.stringify({ version: FORMAT_VERSION, pending, refused }),
       );
       return true;

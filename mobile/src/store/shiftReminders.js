@@ -1,11 +1,14 @@
+import { applyUnsentChecks } from '@dangbeon/rules/duty.js';
 import { listShiftReminders } from '@dangbeon/rules/reminders.js';
 
 /**
- * @param {object} duty The response of `GET /me/duty`.
- * @param {object} settings The response of `GET /notifications/settings`.
+ * @param {object} options.duty From `useDutyQuery` or `fetchDuty`.
+ * @param {import('./checkQueue').Check[]} options.unsentChecks They cancel reminders as sent ones do.
+ * @param {object} options.settings The response of `GET /notifications/settings`.
  */
-export function scheduleShiftReminders(push, { duty, settings, t }) {
-  const reminders = settings.reminders ? listShiftReminders(duty, Date.now()) : [];
+export function scheduleShiftReminders(push, { duty, unsentChecks, settings, t }) {
+  const records = applyUnsentChecks(duty, unsentChecks);
+  const reminders = settings.reminders ? listShiftReminders({ ...duty, records }, Date.now()) : [];
   return push.replaceReminders(
     reminders.map(({ kind, at, shift }) => ({
       id: `${kind}-${shift.id}`,

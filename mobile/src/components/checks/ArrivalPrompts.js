@@ -1,4 +1,5 @@
 import { findShiftRecord, hasCheckIn } from '@dangbeon/rules/attendance.js';
+import { applyUnsentChecks } from '@dangbeon/rules/duty.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { Linking } from 'react-native';
 import { useDutyQuery } from '../../api/checks';
 import { reportError } from '../../device/errorReporting';
 import { useServices } from '../../device/ServicesContext';
+import { useCheckQueue } from '../../store/CheckQueueProvider';
 import { useSessionEnd } from '../../store/SessionProvider';
 import { Button, Card, ListRow, Notice, Pill } from '../ui';
 
@@ -26,13 +28,15 @@ export function ArrivalPromptSync() {
   const { t } = useTranslation();
   const { geofence } = useServices();
   const duty = useDutyQuery().data;
+  const unsentChecks = useCheckQueue().waiting;
   const isPermitted = useGeofencePermission(geofence).data;
 
   useEffect(() => {
     if (!duty || !isPermitted) return;
+    const records = applyUnsentChecks(duty, unsentChecks);
     const prompts = duty.shifts
       .filter((shift) => duty.stores.some((store) => store.id === shift.storeId))
-      .filter((shift) => !hasCheckIn(findShiftRecord(duty.records, shift)))
+      .filter((shift) => !hasCheckIn(findShiftRecord(records, shift)))
       .map(({ id, storeId, storeName, start, startAt, endAt }) => ({
         shiftId: id,
         storeId,
@@ -42,7 +46,7 @@ export function ArrivalPromptSync() {
         body: t('checks.arrival.promptBody', { start }),
       }));
     geofence.watchStores(duty.stores, prompts).catch(reportError);
-  }, [geofence, duty, isPermitted, t]);
+  }, [geofence, duty, unsentChecks, isPermitted, t]);
   useSessionEnd(() => geofence?.stopWatching());
 
   return null;

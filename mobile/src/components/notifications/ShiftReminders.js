@@ -4,6 +4,7 @@ import { useDutyQuery } from '../../api/checks';
 import { useNotificationSettings, usePushRegistration } from '../../api/notifications';
 import { reportError } from '../../device/errorReporting';
 import { useServices } from '../../device/ServicesContext';
+import { useCheckQueue } from '../../store/CheckQueueProvider';
 import { scheduleShiftReminders } from '../../store/shiftReminders';
 
 /** Schedules reminders on the phone, so that they fire while the app is closed or offline. */
@@ -12,12 +13,13 @@ export function ShiftReminders() {
   const { push } = useServices();
   const isGranted = usePushRegistration().permission === 'granted';
   const duty = useDutyQuery().data;
+  const unsentChecks = useCheckQueue().waiting;
   const settings = useNotificationSettings().data;
 
   useEffect(() => {
     if (!isGranted || !duty || !settings) return;
-    scheduleShiftReminders(push, { duty, settings, t }).catch(reportError);
-  }, [push, isGranted, duty, settings, t]);
+    scheduleShiftReminders(push, { duty, unsentChecks, settings, t }).catch(reportError);
+  }, [push, isGranted, duty, unsentChecks, settings, t]);
 
   return null;
 }
