@@ -4,6 +4,7 @@ import * as coverage from '../domains/coverage/jobs.js';
 import * as deletion from '../domains/deletion/jobs.js';
 import * as employment from '../domains/employment/jobs.js';
 import * as notifications from '../domains/notifications/jobs.js';
+import * as payroll from '../domains/payroll/jobs.js';
 import * as photos from '../domains/photos/jobs.js';
 import * as requests from '../domains/requests/jobs.js';
 
@@ -12,6 +13,7 @@ const JOBS = [
   attendance,
   requests,
   coverage,
+  payroll,
   notifications,
   photos,
   deletion,

@@ -61,6 +61,8 @@ CREATE TABLE payslips (
   issuedAt INTEGER NOT NULL,
   -- Set by reopening. The worker keeps a withdrawn payslip as evidence.
   withdrawnAt INTEGER,
+  -- The next attempt to mail it; NULL once it is mailed or the attempts have ended.
+  mailDueAt INTEGER,
   -- Amounts and their formulas' operands as of closing. It holds no names and no free text.
   statement TEXT NOT NULL CHECK (json_valid(statement)),
   gross INTEGER NOT NULL AS (statement ->> 'gross') STORED
@@ -68,6 +70,7 @@ CREATE TABLE payslips (
 CREATE UNIQUE INDEX oneValidPayslip ON payslips (membershipId, fromDate) WHERE withdrawnAt IS NULL;
 CREATE INDEX payslipsByStore ON payslips (storeId, fromDate);
 CREATE INDEX payslipsByWorker ON payslips (workerId, fromDate, id);
+CREATE INDEX payslipsDueForMail ON payslips (mailDueAt) WHERE mailDueAt IS NOT NULL;
 
 -- Copies of payAdjustments rows as of closing.
 CREATE TABLE payslipAdjustments (

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMonths } from '@dangbeon/rules/time.js';
+import { addMonths, DAY_MS, HOUR_MS } from '@dangbeon/rules/time.js';
 import {
   addAdjustment,
   closePayroll,
@@ -43,6 +43,41 @@ test('a refused mail does not stop the next one', async (t) => {
   t.mock.method(api.mail, 'send', () => Promise.reject(new Error('Refused')), { times: 1 });
   await closePayroll(workplace);
   assert.equal(listPayslipMail(api).length, 1);
+});
+
+/** Closes the period while every mail fails, until `sendMock` is restored. */
+async function closeDuringMailOutage(t) {
+  const workplace = await startPayday(t);
+  const { api } = workplace;
+  api.context.logger.level = 'silent';
+  const { mock } = t.mock.method(api.mail, 'send', () => Promise.reject(new Error('ECONNREFUSED')));
+  await closePayroll(workplace);
+  return { ...workplace, sendMock: mock };
+}
+
+test('a payslip whose mail failed is mailed once after the outage', async (t) => {
+  const { api, sendMock } = await closeDuringMailOutage(t);
+  sendMock.restore();
+  await api.clock.set(api.clock.now() + HOUR_MS);
+  await api.clock.set(api.clock.now() + HOUR_MS);
+  assert.equal(listPayslipMail(api).length, 1);
+});
+
+test('a payslip that was withdrawn during a mail outage is not mailed', async (t) => {
+  const workplace = await closeDuringMailOutage(t);
+  const { api, sendMock } = workplace;
+  await reopenPayroll(workplace);
+  sendMock.restore();
+  await api.clock.set(api.clock.now() + HOUR_MS);
+  assert.deepEqual(listPayslipMail(api), []);
+});
+
+test('the attempts to mail a payslip end after 7 days', async (t) => {
+  const { api, sendMock } = await closeDuringMailOutage(t);
+  await api.clock.set(api.clock.now() + 7 * DAY_MS);
+  sendMock.resetCalls();
+  await api.clock.set(api.clock.now() + DAY_MS);
+  assert.equal(sendMock.callCount(), 0);
 });
 
 test('a worker without pay gets no payslip', async (t) => {

@@ -90,3 +90,15 @@ export function insertPayslip(db, payslip) {
 export function updateWithdrawal(db, payslipId, withdrawnAt) {
   db.run('UPDATE payslips SET withdrawnAt = ? WHERE id = ?', withdrawnAt, payslipId);
 }
+
+export function listPayslipsDueForMail(db, now, limit) {
+  return db.all(
+    'SELECT id, issuedAt FROM payslips WHERE mailDueAt <= ? ORDER BY mailDueAt LIMIT ?',
+    now,
+    limit,
+  );
+}
+
+export function updateMailDueAt(db, payslipId, mailDueAt) {
+  db.run('UPDATE payslips SET mailDueAt = ? WHERE id = ?', mailDueAt, payslipId);
+}

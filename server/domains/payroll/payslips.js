@@ -4,8 +4,7 @@ import { ApiError, assertAllowed, assertFound } from '../../http/ApiError.js';
 import { toPage } from '../../http/pagination.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { findStore } from '../stores/queries.js';
-import { findUser } from '../users/queries.js';
-import { composePayslipMail } from './documents/payslipMail.js';
+import { mailPayslips } from './mailing.js';
 import * as queries from './payslipQueries.js';
 import { toPayslipSummaryView } from './views.js';
 
@@ -24,25 +23,6 @@ export function getPayslipPage(db, workerId, cursor) {
   }
   const payslips = queries.listWorkerPayslips(db, workerId, after);
   return toPage(payslips.map(toPayslipSummaryView), (payslip) => payslip.id);
-}
-
-/**
- * The law requires delivery, and a former worker may never open the app again. Mail is sent
- * sequentially because SMTP servers limit concurrent connections.
- */
-async function mailPayslips({ db, mail, settings, logger }, payslips) {
-  const deliveries = payslips
-    .map((payslip) => ({ payslip, worker: findUser(db, payslip.workerId) }))
-    .filter(({ worker }) => worker.email !== null);
-  for (const { payslip, worker } of deliveries) {
-    const content = composePayslipMail(payslip, worker.language, settings.publicUrl);
-    try {
-      await mail.send({ to: worker.email, ...content });
-    } catch (error) {
-      // The error's message can hold the recipient's address, so only its code is logged.
-      logger.error({ payslipId: payslip.id, code: error.code }, 'Payslip mail failed');
-    }
-  }
 }
 
 function notifyWorker(context, type, { id, workerId, storeName, from, to, payDate, statement }) {
@@ -77,7 +57,7 @@ export function issuePayslips(context, drafts) {
       newPayslips.push(payslip);
     }
   }
-  db.afterCommit(() => mailPayslips(context, newPayslips));
+  mailPayslips(context, newPayslips);
 }
 
 /** Call inside `db.write`. */

@@ -1,0 +1,3 @@
+import { retryPayslipMail } from './mailing.js';
+
+export const jobs = [retryPayslipMail];
