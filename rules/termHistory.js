@@ -1,6 +1,3 @@
-import { resolveTerm } from './terms.js';
-import { addDays } from './time.js';
-
 /**
  * Lists the dated changes of `fields`, oldest first. A field's initial value has a null
  * `previousValue`, and a row that repeats the value in force is omitted.
@@ -24,12 +21,15 @@ export function listTermChanges(terms, fields) {
 }
 
 /**
- * Lists the fields that `changes` sets back to their value of the day before `date`. That cancels the
- * change on `date`, whose row must then not pin the old value against later edits of earlier days.
+ * Lists the stored values that repeat the one in force. The history does not show them, so they must
+ * be cleared: otherwise they would undo a later edit of earlier days.
+ * @returns {Array<{ effectiveFrom: string, field: string }>}
  */
-export function listRevertedFields(terms, date, changes) {
-  const previousDate = addDays(date, -1);
-  return Object.keys(changes).filter(
-    (field) => changes[field] === resolveTerm(terms, field, previousDate),
+export function listRedundantTerms(terms, fields) {
+  return fields.flatMap((field) =>
+    terms
+      .filter((term) => term[field] !== null)
+      .filter((term, index, rows) => term[field] === rows[index - 1]?.[field])
+      .map(({ effectiveFrom }) => ({ effectiveFrom, field })),
   );
 }

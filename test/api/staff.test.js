@@ -65,6 +65,15 @@ describe('changing terms', () => {
     );
   });
 
+  test('a raise that was moved earlier does not undo the next raise', async (t) => {
+    const { api, owner, path } = await createEmployment(t);
+    await owner.patch(path, { hourlyWage: 12_000, effectiveFrom: '2027-04-01' });
+    await owner.patch(path, { hourlyWage: 12_000, effectiveFrom: '2027-03-16' });
+    await owner.patch(path, { hourlyWage: 13_000, effectiveFrom: '2027-03-22' });
+    await api.clock.set('2027-04-01T00:00:00+09:00');
+    assert.equal((await owner.get(path)).hourlyWage, 13_000);
+  });
+
   test('a cancelled raise does not undo a later edit', async (t) => {
     const { api, owner, path } = await createEmployment(t);
     await owner.patch(path, { hourlyWage: 12_000, effectiveFrom: '2027-04-01' });

@@ -1,4 +1,4 @@
-import { listRevertedFields } from '@dangbeon/rules/termHistory.js';
+import { listRedundantTerms } from '@dangbeon/rules/termHistory.js';
 import { getChangedTerm, INITIAL_TERMS_DATE } from '@dangbeon/rules/terms.js';
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { v7 as createId } from 'uuid';
@@ -93,8 +93,9 @@ function changeTerms(context, store, membership, effectiveFrom, changes) {
   const firstAffectedDate = effectiveFrom > startDate ? effectiveFrom : startDate;
   assertPeriodOpen(db, store.id, firstAffectedDate, endDate ?? UNBOUNDED_DATE);
   memberships.upsertMembershipTerms(db, { membershipId, effectiveFrom, hourlyWage, insurance });
-  for (const field of listRevertedFields(terms, effectiveFrom, { hourlyWage, insurance })) {
-    memberships.clearMembershipTerm(db, membershipId, effectiveFrom, field);
+  const storedTerms = memberships.listMembershipTerms(db, membershipId);
+  for (const term of listRedundantTerms(storedTerms, ['hourlyWage', 'insurance'])) {
+    memberships.clearMembershipTerm(db, membershipId, term.effectiveFrom, term.field);
   }
 
   const link = `/pay?storeId=${store.id}&date=${effectiveFrom}`;

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { listRevertedFields } from '@dangbeon/rules/termHistory.js';
+import { listRedundantTerms } from '@dangbeon/rules/termHistory.js';
 import { getChangedTerm, INITIAL_TERMS_DATE } from '@dangbeon/rules/terms.js';
 import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { v7 as createId } from 'uuid';
@@ -27,8 +27,9 @@ function applyTermChanges(db, storeId, effectiveFrom, changes) {
   if (payday === null && fivePlus === null) return;
   assertPeriodOpen(db, storeId, effectiveFrom, UNBOUNDED_DATE);
   queries.upsertStoreTerms(db, { storeId, effectiveFrom, payday, fivePlus });
-  for (const field of listRevertedFields(terms, effectiveFrom, { payday, fivePlus })) {
-    queries.clearStoreTerm(db, storeId, effectiveFrom, field);
+  const storedTerms = queries.listStoreTerms(db, storeId);
+  for (const term of listRedundantTerms(storedTerms, ['payday', 'fivePlus'])) {
+    queries.clearStoreTerm(db, storeId, term.effectiveFrom, term.field);
   }
 }
 
