@@ -137,3 +137,11 @@ test('a former store stays in the worker’s duty only while a record there is o
   await sendCheckAt(workplace, 'out', '11:00');
   assert.equal(await countDutyStores(), 0);
 });
+
+test('a check that replaces an absence takes the break that the shift has now', async (t) => {
+  const workplace = await startWorkplace(t, [{ ...MORNING_SHIFT, breakMin: 60 }]);
+  await setTime(workplace, '16:00');
+  await workplace.owner.patch(`/shifts/${workplace.shifts[0].id}`, { breakMin: 0 });
+  await sendQueuedCheck(workplace, 'in', '09:00');
+  assertFields(await sendQueuedCheck(workplace, 'out', '13:00'), { breakMin: 0, minutes: 240 });
+});

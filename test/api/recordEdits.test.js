@@ -222,3 +222,9 @@ test('flagged records are paged, newest first', async (t) => {
     dates.reverse(),
   );
 });
+
+test('a record that is voided and added again does not keep its time away', async (t) => {
+  const workplace = await startWithRecord(t, ['09:00', '10:00', '11:00', '13:00']);
+  await workplace.owner.post(`${workplace.path}/void`, { reason });
+  assertFields(await addRecord(workplace, '09:00', '13:00'), { breakMin: 0, minutes: 240 });
+});

@@ -1,12 +1,13 @@
 import { PAGE_SIZE } from '../../http/pagination.js';
 
 const SELECT_RECORDS = `
-  SELECT attendance.*, shifts.startAt AS shiftStartAt, shifts.endAt AS shiftEndAt
+  SELECT attendance.*, shifts.startAt AS shiftStartAt, shifts.endAt AS shiftEndAt,
+         shifts.breakMin AS shiftBreakMin
   FROM attendance LEFT JOIN shifts ON shifts.id = attendance.shiftId`;
 
 const SELECT_NAMED_RECORDS = `
   SELECT attendance.*, shifts.startAt AS shiftStartAt, shifts.endAt AS shiftEndAt,
-         users.name, stores.name AS storeName
+         shifts.breakMin AS shiftBreakMin, users.name, stores.name AS storeName
   FROM attendance
   JOIN users ON users.id = attendance.workerId
   JOIN stores ON stores.id = attendance.storeId
@@ -15,6 +16,8 @@ const SELECT_NAMED_RECORDS = `
 function deserializeRecord(row) {
   return {
     ...row,
+    // The break is copied at check-in, so until then it follows the shift.
+    breakMin: row.checkIn === null ? (row.shiftBreakMin ?? 0) : row.breakMin,
     edited: row.edited === 1,
     checkOutLocked: row.checkOutLocked === 1,
     offline: row.offline === 1,
