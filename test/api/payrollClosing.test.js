@@ -137,6 +137,13 @@ test('a closed period also locks the earlier days of its first week', async (t) 
   await assert.rejects(editBreak({ ...workplace, record }), PERIOD_CLOSED);
 });
 
+test('a draft left in a closed period can be deleted', async (t) => {
+  const workplace = await startPayday(t);
+  const draft = await addDraftShift(workplace, { date: '2027-03-30' });
+  await closePayroll(workplace);
+  assert.equal((await workplace.owner.delete(`/shifts/${draft.id}`)).status, 'cancelled');
+});
+
 test('reopening requires a reason', async (t) => {
   const workplace = await startPayday(t);
   await closePayroll(workplace);

@@ -26,6 +26,11 @@ function assertNoCheckIn(db, shift) {
   if (queries.findShift(db, shift.id).hasCheckIn) throw new ApiError(409, 'schedule.hasCheckIn');
 }
 
+/** A draft is never paid, and one left in a closed period must not block publishing its week. */
+function assertNotPaid(db, shift) {
+  if (shift.status !== 'draft') assertPeriodOpen(db, shift.storeId, shift.date);
+}
+
 /** Returns the id of the membership that employs `workerId` on `date`; null for an open shift. */
 function resolveMembershipId(db, store, { workerId, date }) {
   if (workerId === null) return null;
@@ -61,7 +66,7 @@ export function placeShift({ db, clock }, store, input, copiedFromId = null) {
 
 function applyChanges({ db, clock }, store, { shift, changes }) {
   const changed = addDerivedColumns({ ...shift, ...changes }, clock.now());
-  assertPeriodOpen(db, store.id, shift.date);
+  assertNotPaid(db, shift);
   assertPeriodOpen(db, store.id, changed.date);
   if (changed.workerId !== shift.workerId || changed.date !== shift.date) {
     assertNoCheckIn(db, shift);
@@ -82,7 +87,7 @@ export function changeShifts(context, store, updates) {
 }
 
 export function cancelShift({ db, clock }, shift) {
-  assertPeriodOpen(db, shift.storeId, shift.date);
+  assertNotPaid(db, shift);
   assertNoCheckIn(db, shift);
   return queries.updateShiftStatus(db, shift.id, 'cancelled', clock.now());
 }
