@@ -134,6 +134,21 @@ test('erasing a worker leaves the owner’s totals unchanged', async (t) => {
   assert.deepEqual([await getTotal(MONDAY), await getTotal(APRIL_DATE)], totalsBefore);
 });
 
+test('an archived store takes no correction, since nobody could decide it', async (t) => {
+  const workplace = await createWorkplace(await startTestApi(t));
+  const { api, owner, store, worker } = workplace;
+  const { id, checkIn, checkOut } = await workShift(workplace);
+  await eraseAccount(api, owner);
+  const payload = { attendanceId: id, checkIn, checkOut, reason: WORKER_WORDS };
+  await assert.rejects(
+    worker.post('/requests', { storeId: store.id, type: 'correction', payload }),
+    {
+      status: 422,
+      code: 'stores.archived',
+    },
+  );
+});
+
 test('erasure deletes the person’s photo files and no others', async (t) => {
   const { api, owner, store, worker } = await createWorkplace(await startTestApi(t));
   const { photoDirectory } = api.context.settings;

@@ -52,8 +52,9 @@ function announceToOthers(context, request, actor, name) {
 export function createRequest(context, sender, { storeId, type, toId, payload }) {
   const { db, clock } = context;
   return db.write(() => {
-    const { ownerId } = assertFound(findStore(db, storeId));
+    const { ownerId, archivedAt } = assertFound(findStore(db, storeId));
     assertAllowed(findLatestMembership(db, storeId, sender.id));
+    if (archivedAt !== null) throw new ApiError(422, 'stores.archived');
     const parties = { storeId, type, ownerId, fromId: sender.id, toId: toId ?? ownerId };
     const request = queries.insertRequest(db, {
       ...DEFAULT_COLUMNS,
