@@ -56,6 +56,11 @@ function disableCaching(req, res, next) {
   next();
 }
 
+/** A body of another type would be ignored, and a route with optional fields would use defaults. */
+function isJsonExpected(req) {
+  return !/^multipart\//i.test(req.headers['content-type']);
+}
+
 /** Express leaves `req.body` undefined without a body, which schemas of optional fields reject. */
 function setDefaultBody(req, res, next) {
   req.body ??= {};
@@ -68,7 +73,7 @@ function rejectUnknownRoute() {
 
 export function createApiRouter({ rateLimits }) {
   const api = Router();
-  api.use(disableCaching, express.json({ limit: '100kb' }), setDefaultBody);
+  api.use(disableCaching, express.json({ limit: '100kb', type: isJsonExpected }), setDefaultBody);
 
   if (rateLimits) api.use('/auth', createAddressLimiter(rateLimits.perAddress));
   api.use('/auth', auth.signInRouter, passkeys.signInRouter);

@@ -33,3 +33,9 @@ test('a JSON body over 100 kB is refused', async (t) => {
   const worker = await createWorker(await startTestApi(t));
   await assert.rejects(worker.patch('/me', { name: 'a'.repeat(103_000) }), { status: 413 });
 });
+
+test('a form-encoded body is refused, not ignored', async (t) => {
+  const worker = await createWorker(await startTestApi(t));
+  const body = new URLSearchParams({ name: 'Lee Hana' });
+  assert.equal((await worker.fetch('/me', { method: 'PATCH', body })).status, 422);
+});
