@@ -19,3 +19,7 @@ export function applyPercent(amount, percent) {
 export function sumBy(items, field) {
   return items.reduce((sum, item) => sum + item[field], 0);
 }
+
+export function sumFields(items, fields) {
+  return Object.fromEntries(fields.map((field) => [field, sumBy(items, field)]));
+}

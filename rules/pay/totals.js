@@ -1,6 +1,6 @@
 import { listDeductions } from './deductions.js';
 import { getLineAmounts, listPayLines } from './lines.js';
-import { sumBy } from './money.js';
+import { sumBy, sumFields } from './money.js';
 
 const PAYABLE_FIELDS = ['gross', 'deductions', 'net'];
 const LINE_FIELDS = ['minutes', 'base', 'night', 'weeklyAllowance', 'overtime', 'holiday'];
@@ -51,10 +51,6 @@ export function calculatePay(entries, allowances, { insurance, ratesRow }) {
     },
     breakdown: { entries, lines, deductions, payableDeductions },
   };
-}
-
-function sumFields(items, fields) {
-  return Object.fromEntries(fields.map((field) => [field, sumBy(items, field)]));
 }
 
 /**

@@ -1,4 +1,5 @@
 /** Pay figures for shifts and changes that are not final yet. */
+import { groupBy } from '@dangbeon/rules/groupBy.js';
 import { calculateWeekCost } from '@dangbeon/rules/pay/weekCost.js';
 import { assessWeeklyAllowance } from '@dangbeon/rules/pay/weeklyAllowance.js';
 import { listShiftOutcomes } from '@dangbeon/rules/pay/work.js';
@@ -14,13 +15,8 @@ import { listPublishedShifts, listWorkedRecords } from './queries.js';
  */
 export function listWeekCosts(db, storeId, weekStart, weekShifts) {
   const storeTerms = listStoreTerms(db, storeId);
-  const shiftsByMembershipId = new Map();
-  for (const shift of weekShifts.filter(({ membershipId }) => membershipId !== null)) {
-    if (!shiftsByMembershipId.has(shift.membershipId)) {
-      shiftsByMembershipId.set(shift.membershipId, []);
-    }
-    shiftsByMembershipId.get(shift.membershipId).push(shift);
-  }
+  const assignedShifts = weekShifts.filter((shift) => shift.membershipId !== null);
+  const shiftsByMembershipId = groupBy(assignedShifts, (shift) => shift.membershipId);
   return [...shiftsByMembershipId].map(([membershipId, shifts]) => {
     const membershipTerms = listMembershipTerms(db, membershipId);
     const cost = calculateWeekCost({ weekStart, shifts, membershipTerms, storeTerms });

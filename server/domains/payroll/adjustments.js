@@ -1,17 +1,11 @@
 import { v7 as createId } from 'uuid';
 import { ApiError, assertFound } from '../../http/ApiError.js';
 import { publishEvent } from '../../live/events.js';
-import { findMembership } from '../memberships/queries.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { getStorePayPeriod } from '../pay/statements.js';
 import { assertPeriodOpen } from '../periods/closedPeriods.js';
-import { getOwnedStore } from '../stores/access.js';
+import { getOwnedMembership } from '../staff/access.js';
 import * as queries from './adjustmentQueries.js';
-
-export function getOwnedMembership(db, membershipId, ownerId) {
-  const membership = assertFound(findMembership(db, membershipId));
-  return { membership, store: getOwnedStore(db, membership.storeId, ownerId) };
-}
 
 function getEditableAdjustment(db, adjustmentId, ownerId) {
   const adjustment = assertFound(queries.findAdjustment(db, adjustmentId));

@@ -1,13 +1,9 @@
 import * as inputs from '@dangbeon/rules/inputs/payroll.js';
 import { Router } from 'express';
 import { getRequestLanguage } from '../../http/language.js';
+import { getOwnedMembership } from '../staff/access.js';
 import { requireCurrentOrFormerMember, requireStoreOwner } from '../stores/access.js';
-import {
-  addAdjustment,
-  editAdjustment,
-  getOwnedMembership,
-  removeAdjustment,
-} from './adjustments.js';
+import { addAdjustment, editAdjustment, removeAdjustment } from './adjustments.js';
 import { closePeriod, reopenPeriod } from './closing.js';
 import { renderDocument } from './documents/renderDocument.js';
 import { getPayslipPage, getReadablePayslip } from './payslips.js';

@@ -1,3 +1,4 @@
+import { groupBy } from '@dangbeon/rules/groupBy.js';
 import { isEmployedOn } from '@dangbeon/rules/terms.js';
 import { assertAllowed } from '../../http/ApiError.js';
 import {
@@ -72,11 +73,10 @@ function assessEffects(context, effects) {
 
 /** Lists the weekly allowance before and after confirming `request`, per person and week. */
 export function listAllowanceChanges(context, request) {
-  const effectsByKey = new Map();
-  for (const effect of EFFECT_LISTERS[request.type](context.db, request)) {
-    const key = `${effect.membershipId} ${effect.shift.weekStart}`;
-    effectsByKey.set(key, [...(effectsByKey.get(key) ?? []), effect]);
-  }
+  const effectsByKey = groupBy(
+    EFFECT_LISTERS[request.type](context.db, request),
+    (effect) => `${effect.membershipId} ${effect.shift.weekStart}`,
+  );
   return [...effectsByKey.values()].map((effects) => assessEffects(context, effects));
 }
 

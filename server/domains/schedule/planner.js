@@ -1,3 +1,5 @@
+import { groupBy } from '@dangbeon/rules/groupBy.js';
+import { sumFields } from '@dangbeon/rules/pay/money.js';
 import { isMinorOn } from '@dangbeon/rules/shiftWarnings.js';
 import { isEmployedOn, resolveTerm } from '@dangbeon/rules/terms.js';
 import { addDays, DAYS_PER_WEEK, listWeekDates } from '@dangbeon/rules/time.js';
@@ -36,26 +38,17 @@ function listUsualShifts(db, storeId, weekStart) {
     .map(({ start, end, breakMin }) => ({ start, end, breakMin }));
 }
 
-function sumCosts(costs) {
-  return Object.fromEntries(
-    COST_FIELDS.map((field) => [field, costs.reduce((total, cost) => total + cost[field], 0)]),
-  );
-}
-
-function groupRows(rows, keyField) {
-  const rowsByKey = new Map(rows.map((row) => [row[keyField], []]));
-  rows.forEach((row) => rowsByKey.get(row[keyField]).push(row));
-  return rowsByKey;
-}
-
 /** Returns everything that the owner's planner shows for one week. */
 export function getPlannerWeek(db, store, weekStart) {
   const dates = listWeekDates(weekStart);
   const shifts = queries.listWeekShifts(db, store.id, weekStart);
   const costs = listWeekCosts(db, store.id, weekStart, shifts);
-  const shiftsByMembershipId = groupRows(shifts, 'membershipId');
-  const costsByMembershipId = groupRows(costs, 'membershipId');
-  const leaveByWorkerId = groupRows(queries.listWeekLeave(db, store.id, weekStart), 'workerId');
+  const shiftsByMembershipId = groupBy(shifts, (shift) => shift.membershipId);
+  const costsByMembershipId = groupBy(costs, (cost) => cost.membershipId);
+  const leaveByWorkerId = groupBy(
+    queries.listWeekLeave(db, store.id, weekStart),
+    (leave) => leave.workerId,
+  );
 
   function isPlannable(membership) {
     return membership.status === 'active' && dates.some((date) => isEmployedOn(membership, date));
@@ -72,7 +65,7 @@ export function getPlannerWeek(db, store, weekStart) {
       endDate,
       status,
       leaveDates: (leaveByWorkerId.get(workerId) ?? []).map((leave) => leave.date),
-      cost: sumCosts(costsByMembershipId.get(id) ?? []),
+      cost: sumFields(costsByMembershipId.get(id) ?? [], COST_FIELDS),
       shifts: (shiftsByMembershipId.get(id) ?? []).map(toPlannerShiftView),
     };
   }
@@ -85,7 +78,7 @@ export function getPlannerWeek(db, store, weekStart) {
       .filter((membership) => shiftsByMembershipId.has(membership.id) || isPlannable(membership))
       .map(toStaffView),
     openShifts: (shiftsByMembershipId.get(null) ?? []).map(toPlannerShiftView),
-    cost: sumCosts(costs),
+    cost: sumFields(costs, COST_FIELDS),
     usualShifts: listUsualShifts(db, store.id, weekStart),
   };
 }
