@@ -61,6 +61,14 @@ function findOvernightEntry(shifts, records, today) {
   return { status: 'left', shift: shifts.find((shift) => shift.id === record.shiftId), record };
 }
 
+/** Last night's shift once it has ended. It is in none of today's counts. */
+function findLastNightEntry(shifts, records, now, today) {
+  const shift = shifts.find(
+    ({ date, endAt }) => date < today && toInstant(today) <= endAt && endAt <= now,
+  );
+  return shift && createShiftEntry(shift, findShiftRecord(records, shift), now);
+}
+
 function buildRow({ member, shifts, records }, now, today) {
   const entries = listTodayEntries(shifts, records, now, today);
   const upcomingEntries = entries.filter((entry) => entry.status === 'notYet');
@@ -70,11 +78,13 @@ function buildRow({ member, shifts, records }, now, today) {
     entries.findLast((entry) => entry.status !== 'notYet') ??
     upcomingEntries[0] ??
     findOvernightEntry(shifts, records, today);
+  const isIdle = currentEntry === undefined || currentEntry.status === 'notYet';
   return {
     member,
     status: 'off',
     ...currentEntry,
     nextShift: upcomingEntries.find((entry) => entry !== currentEntry)?.shift,
+    lastNight: isIdle ? findLastNightEntry(shifts, records, now, today) : undefined,
     isOverdue: currentEntry?.status === 'notYet' && isLate(currentEntry.shift.startAt, now),
     wasLate: entries.some(isEntryLate),
     wasAbsent: entries.some((entry) => entry.status === 'absent'),

@@ -57,11 +57,16 @@ export function selectInitialSubject(subjects, prefill) {
   return subjects.findLast((subject) => isSubjectOfCheck(subject, prefill)) ?? UNRECORDED_SUBJECT;
 }
 
+/** The time of an unreviewed automatic check-out says nothing about when the worker left. */
+function getRealCheckOut(record) {
+  return record?.outMethod === null && !record.edited ? null : record?.checkOut;
+}
+
 /** Returns the form's text. A failed check's instant wins over the record, and that over the plan. */
 export function getCorrectionDefaults({ shift, record }, failedCheck, now) {
   const plannedEnd = shift && shift.endAt <= now ? shift.endAt : null;
   const checkIn = failedCheck.checkIn ?? record?.checkIn ?? shift?.startAt;
-  const checkOut = failedCheck.checkOut ?? record?.checkOut ?? plannedEnd;
+  const checkOut = failedCheck.checkOut ?? getRealCheckOut(record) ?? plannedEnd;
   return {
     checkIn: checkIn ? toKoreanTime(checkIn) : '',
     checkOut: checkOut ? toKoreanTime(checkOut) : '',

@@ -110,6 +110,12 @@ export function getDutyStartAt(duty) {
   return duty.shifts[0]?.startAt ?? duty.record.checkIn;
 }
 
+/** A duty that is over belongs to the day on which it ended, so that a night shift shows next morning. */
+function isDutyOn(duty, date) {
+  const endedAt = duty.status === 'absent' ? duty.shifts[0].endAt : duty.record?.checkOut;
+  return toKoreanDate(endedAt ?? getDutyStartAt(duty)) === date;
+}
+
 /**
  * Lists today's duties in start order, with those of other days that can still take a check.
  * @param {{ shifts: object[], records: object[], unsentChecks: object[] }} data Instants in epoch ms.
@@ -126,10 +132,7 @@ export function listDuties({ shifts, records: storedRecords, unsentChecks }, now
     .filter((shift) => !attendedShifts.includes(shift))
     .map((shift) => describeShiftDuty(shift, now));
 
-  const isToday = (instant) => toKoreanDate(instant) === toKoreanDate(now);
   return [...recordDuties, ...shiftDuties]
-    .filter(
-      (duty) => duty.nextKind !== null || isToday(duty.record?.checkOut ?? getDutyStartAt(duty)),
-    )
+    .filter((duty) => duty.nextKind !== null || isDutyOn(duty, toKoreanDate(now)))
     .sort((first, second) => getDutyStartAt(first) - getDutyStartAt(second));
 }

@@ -71,10 +71,9 @@ function listDailyWarnings(minorShifts) {
 
 function listSingleShiftWarnings(shift, birthDate, leaveDates) {
   const subject = { date: shift.date, shiftIds: [shift.id] };
-  const requiredBreakMin = getRequiredBreakMinutes(sumShiftMinutes([shift]));
   const warnings = [];
-  if (shift.breakMin < requiredBreakMin) {
-    warnings.push({ code: 'shortBreak', requiredBreakMin, ...subject });
+  if (shift.breakMin < getRequiredBreakMinutes(sumShiftMinutes([shift]))) {
+    warnings.push({ code: 'shortBreak', requiredBreakMin: suggestBreakMinutes(shift), ...subject });
   }
   if (isMinorOn(birthDate, shift.date) && touchesNightHours(shift)) {
     warnings.push({ code: 'minorNight', ...subject });

@@ -58,6 +58,7 @@ export default {
     shift: 'Shift {{startAt, time}}–{{endAt, time}}',
     nextShift: 'Next {{startAt, time}}–{{endAt, time}}',
     checkIn: 'In {{checkIn, time}}',
+    lastNight: { left: 'Last night: out {{checkOut, time}}', absent: 'Last night: absent' },
     checkInAndOut: 'In {{checkIn, time}} · Out {{checkOut, time}}',
     showAll: 'Show all {{count}}',
     showFewer: 'Show fewer',

@@ -141,6 +141,9 @@ export default {
     cancelsShifts: 'Once confirmed, this cancels {{times}}.',
   },
   correction: {
+    waiting: 'Your correction is waiting for the owner.',
+    toDecide: 'The worker has asked to correct this record.',
+    view: 'View the request',
     subject: 'Work to correct',
     shift: 'Shift {{times}}',
     recorded: 'Recorded: {{times}}',
@@ -207,7 +210,8 @@ export default {
     checkOutRange: 'The check-out must be after the check-in, within 24 hours.',
   },
   errors: {
-    alreadyPending: 'You already sent this request, and it is still pending.',
+    alreadyPending:
+      'You already sent this request, and it is still pending. Cancel it to send a new one.',
     alreadyOnLeave: 'Your leave on {{date, day}} is already confirmed.',
     notEmployed: 'You do not work here on {{date, day}}.',
     notPending: 'This request is no longer pending.',

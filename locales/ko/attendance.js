@@ -52,6 +52,7 @@ export default {
     shift: '근무 {{startAt, time}}–{{endAt, time}}',
     nextShift: '다음 {{startAt, time}}–{{endAt, time}}',
     checkIn: '출근 {{checkIn, time}}',
+    lastNight: { left: '어젯밤 근무: {{checkOut, time}} 퇴근', absent: '어젯밤 근무: 결근' },
     checkInAndOut: '출근 {{checkIn, time}} · 퇴근 {{checkOut, time}}',
     showAll: '{{count}}명 모두 보기',
     showFewer: '접기',

@@ -141,6 +141,9 @@ export default {
     cancelsShifts: '승인되면 {{times}} 근무가 취소돼요.',
   },
   correction: {
+    waiting: '정정 요청이 사장님 승인을 기다리고 있어요.',
+    toDecide: '직원이 이 기록의 정정을 요청했어요.',
+    view: '요청 보기',
     subject: '정정할 근무',
     shift: '{{times}} 근무',
     recorded: '현재 기록: {{times}}',
@@ -207,7 +210,7 @@ export default {
     checkOutRange: '퇴근은 출근 뒤 24시간 안이어야 해요.',
   },
   errors: {
-    alreadyPending: '같은 요청이 이미 대기 중이에요.',
+    alreadyPending: '같은 요청이 이미 대기 중이에요. 새로 보내려면 먼저 취소해 주세요.',
     alreadyOnLeave: '{{date, day}} 휴무는 이미 승인됐어요.',
     notEmployed: '{{date, day}}에는 이 매장 직원이 아니에요.',
     notPending: '이미 처리된 요청이에요.',

@@ -66,3 +66,14 @@ test('an unchanged time keeps the record’s seconds', () => {
   const { checkIn } = resolveCorrectionInstants(subject, { date: MONDAY, checkIn: '09:05' });
   assert.equal(checkIn, Date.parse(record.checkIn));
 });
+
+test('an automatic check-out defaults to the scheduled end', () => {
+  const record = {
+    shiftId: 'shift',
+    checkIn: `${MONDAY}T09:00+09:00`,
+    checkOut: `${MONDAY}T16:00+09:00`,
+    outMethod: null,
+  };
+  const [subject] = listSubjects('09:00', '14:00', [record]);
+  assert.equal(getCorrectionDefaults(subject, {}, toInstant(TUESDAY)).checkOut, '14:00');
+});

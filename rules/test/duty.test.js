@@ -28,6 +28,11 @@ test('check-in is offered from 30 minutes before the shift', () => {
   assert.deepEqual(summarizeDuties({ shifts }, '08:30'), ['due:in']);
 });
 
+test('a missed night shift is listed as absent the next morning', () => {
+  const data = { shifts: [createShift('22:00', '06:00')] };
+  assert.deepEqual(summarizeDuties(data, '07:00', '2027-03-09'), ['absent:null']);
+});
+
 test('an unsent check-in makes check-out the next action', () => {
   assert.deepEqual(summarizeDuties({ shifts, unsentChecks: [checkIn] }, '10:00'), ['working:out']);
 });

@@ -56,3 +56,8 @@ for (const [end, expectedBreakMin] of [
     assert.equal(suggestBreakMinutes({ date: MONDAY, start: '09:00', end }), expectedBreakMin);
   });
 }
+
+test('an 8 h shift needs a 30 min break, which leaves under 8 h of work', () => {
+  const shifts = [{ id: '1', date: MONDAY, start: '22:00', end: '06:00', breakMin: 0 }];
+  assert.equal(listShiftWarnings({ shifts })[0].requiredBreakMin, 30);
+});

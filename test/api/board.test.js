@@ -114,6 +114,13 @@ for (const { title, shifts, checks = [], at, status, overdue = false, counts } o
   });
 }
 
+test('the board reports last night’s absence after the shift has ended', async (t) => {
+  const workplace = await startWorkplace(t, [NIGHT_SHIFT]);
+  await setTime(workplace, '07:00', TUESDAY);
+  const { items } = await getBoard(workplace);
+  assert.deepEqual(items[0].lastNight, { status: 'absent', checkOut: null });
+});
+
 test('the board names the next instant at which time alone changes it', async (t) => {
   const workplace = await startWorkplace(t);
   await setTime(workplace, '09:00');

@@ -14,6 +14,16 @@ export function useRequests(filter) {
   });
 }
 
+/** The pending correction of a shift or record, if it is on the first page of pending requests. */
+export function usePendingCorrection({ shiftId, attendanceId }) {
+  const requests = useRequests({ state: 'pending' }).data?.items ?? [];
+  return requests
+    .filter(({ type }) => type === 'correction')
+    .find(({ payload }) =>
+      shiftId ? payload.shiftId === shiftId : payload.attendanceId === attendanceId,
+    );
+}
+
 export function useRequest(requestId) {
   return useApiQuery(`/requests/${requestId}`, {
     refreshOn: [...REQUEST_EVENTS, 'attendance.changed'],

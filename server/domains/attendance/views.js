@@ -79,7 +79,13 @@ function toBoardShiftView(shift) {
   return { id, date, startAt: toIsoInstant(shift.startAt), endAt: toIsoInstant(shift.endAt) };
 }
 
-function toBoardItemView({ member, status, shift, nextShift, record, isOverdue, wasLate }) {
+function toLastNightView(entry) {
+  if (!entry) return null;
+  return { status: entry.status, checkOut: toIsoInstant(entry.record?.checkOut ?? null) };
+}
+
+function toBoardItemView(row) {
+  const { member, status, shift, nextShift, lastNight, record, isOverdue, wasLate } = row;
   return {
     membershipId: member.id,
     workerId: member.workerId,
@@ -94,6 +100,7 @@ function toBoardItemView({ member, status, shift, nextShift, record, isOverdue, 
     checkOut: toIsoInstant(record?.checkOut ?? null),
     shift: toBoardShiftView(shift),
     nextShift: toBoardShiftView(nextShift),
+    lastNight: toLastNightView(lastNight),
   };
 }
 

@@ -1,15 +1,20 @@
+import { MINUTE_MS } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useReviewRecord } from '../../api/attendance';
 import { Button, Column, Inset, Text, useToast } from '../ui';
+
+/** Seconds are not paid, so a check-out within the shift's last minute does not exceed it. */
+function exceedsShiftEnd({ checkIn, checkOut, shiftEndAt }) {
+  if (!shiftEndAt || !checkOut) return false;
+  const endAt = Date.parse(shiftEndAt);
+  return Date.parse(checkIn) < endAt && Date.parse(checkOut) >= endAt + MINUTE_MS;
+}
 
 function ReviewButtons({ record }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const reviewRecord = useReviewRecord(record);
-  const { checkIn, checkOut, shiftEndAt } = record;
-  // ISO instants in UTC sort as text.
-  const endsAfterShift =
-    Boolean(shiftEndAt && checkOut) && checkIn < shiftEndAt && shiftEndAt < checkOut;
+  const endsAfterShift = exceedsShiftEnd(record);
   // A check-out that the worker really made is paid time, so keeping it is the default.
   const suggestsScheduledEnd = endsAfterShift && record.outMethod === null;
 
@@ -24,7 +29,7 @@ function ReviewButtons({ record }) {
       {endsAfterShift && (
         <Button
           variant={suggestsScheduledEnd ? 'primary' : 'tinted'}
-          label={t('attendance.review.scheduledEnd', { shiftEndAt })}
+          label={t('attendance.review.scheduledEnd', { shiftEndAt: record.shiftEndAt })}
           onPress={() => submitReview('scheduledEnd')}
         />
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createThemedStyles, RADIUS, SHADOW, SIZE } from '../../constants/theme';
 import { Icon, Touchable } from '../ui';
 import { CheckSheet } from './CheckSheet';
-import { toCheckRequest, useDuties } from './useDuties';
+import { isDutyActive, toCheckRequest, useDuties } from './useDuties';
 
 /** Earlier in the shift, a stray tap on the tab bar must not check the worker out. */
 const CHECK_OUT_LEAD_MS = 10 * MINUTE_MS;
@@ -20,7 +20,7 @@ export function CheckButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const linkTo = useLinkTo();
-  const duties = useDuties().filter(({ status }) => status === 'due' || status === 'working');
+  const duties = useDuties().filter(isDutyActive);
   const [request, setRequest] = useState(null);
 
   function handlePress() {

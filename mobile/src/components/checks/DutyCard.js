@@ -1,7 +1,11 @@
 import { getWindowOpenAt, isLate } from '@dangbeon/rules/attendance.js';
+import { getDutyStartAt } from '@dangbeon/rules/duty.js';
+import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { usePendingCorrection } from '../../api/requests';
 import { useFormats } from '../../utils/useFormats';
+import { PendingCorrectionNotice } from '../requests/PendingCorrectionNotice';
 import { Button, Card, Column, Inset, Notice, Pill, Row, Text } from '../ui';
 import { getCorrectionLink } from './correctionLink';
 
@@ -33,6 +37,9 @@ function CheckTime({ kind, instant }) {
 function DutyAction({ duty, onCheck }) {
   const { t } = useTranslation();
   const { status, nextKind, shifts } = duty;
+  // After an automatic check-out the worker has usually left, so a correction is the main action.
+  if (status === 'autoClosed' && nextKind === 'out')
+    return <Button variant="secondary" label={t('checks.action.out')} onPress={onCheck} />;
   if (nextKind === 'out')
     return (
       <Button
@@ -52,19 +59,32 @@ function DutyAction({ duty, onCheck }) {
   return null;
 }
 
+function DutyCorrection({ duty: { store, shifts, record, status } }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const subject = { storeId: store.id, shiftId: shifts[0]?.id, attendanceId: record?.id };
+  const pendingCorrection = usePendingCorrection(subject);
+  if (pendingCorrection) return <PendingCorrectionNotice request={pendingCorrection} />;
+  if (status !== 'autoClosed' && status !== 'absent') return null;
+  return (
+    <>
+      {status === 'autoClosed' && <Notice tone="warning" message={t('checks.autoClosedHint')} />}
+      <Button
+        label={t('checks.requestCorrection')}
+        onPress={() => linkTo(getCorrectionLink(subject))}
+      />
+    </>
+  );
+}
+
 /** One of today's shifts, with its check times and its next action. */
 export function DutyCard({ duty, onCheck }) {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
+  const formats = useFormats();
   const { store, shifts, record, status } = duty;
   const [shift] = shifts;
   const shownStatus =
     status === 'working' && isLate(shift?.startAt ?? null, record.checkIn) ? 'late' : status;
-  const correctionLink = getCorrectionLink({
-    storeId: store.id,
-    shiftId: shift?.id,
-    attendanceId: record?.id,
-  });
 
   return (
     <Card>
@@ -76,6 +96,9 @@ export function DutyCard({ duty, onCheck }) {
           <Text variant="header">
             {shift ? `${shift.start}–${shifts.at(-1).end}` : t('checks.unscheduled.title')}
           </Text>
+          <Text variant="caption" color="secondary">
+            {formats.day(toKoreanDate(getDutyStartAt(duty)))}
+          </Text>
         </Column>
         <Pill tone={STATUS_TONES[shownStatus]} label={t(`checks.status.${shownStatus}`)} />
       </Row>
@@ -85,15 +108,8 @@ export function DutyCard({ duty, onCheck }) {
           <CheckTime kind="out" instant={record?.checkOut} />
         </Row>
       </Inset>
-      {status === 'autoClosed' && <Notice tone="warning" message={t('checks.autoClosedHint')} />}
+      <DutyCorrection duty={duty} />
       <DutyAction duty={duty} onCheck={onCheck} />
-      {['autoClosed', 'absent'].includes(status) && (
-        <Button
-          variant="secondary"
-          label={t('checks.requestCorrection')}
-          onPress={() => linkTo(correctionLink)}
-        />
-      )}
     </Card>
   );
 }

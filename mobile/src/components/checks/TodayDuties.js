@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../ui';
 import { CheckSheet } from './CheckSheet';
 import { DutyCard } from './DutyCard';
-import { toCheckRequest, useDuties } from './useDuties';
+import { isDutyActive, toCheckRequest, useDuties } from './useDuties';
+
+/** Last night's finished shift must not push the check button below the fold. */
+function sortActiveFirst(duties) {
+  return [...duties.filter(isDutyActive), ...duties.filter((duty) => !isDutyActive(duty))];
+}
 
 export function TodayDuties() {
   const { t } = useTranslation();
-  const duties = useDuties();
+  const duties = sortActiveFirst(useDuties());
   const [request, setRequest] = useState(null);
   return (
     <>

@@ -18,3 +18,7 @@ export function useDuties() {
 export function toCheckRequest({ store, shifts, nextKind }) {
   return { store, kind: nextKind, shiftId: shifts[0]?.id };
 }
+
+export function isDutyActive({ status }) {
+  return status === 'due' || status === 'working';
+}

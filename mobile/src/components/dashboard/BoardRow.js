@@ -18,7 +18,7 @@ function formatShifts(t, { shift, nextShift, checkIn }) {
 export function BoardRow({ item }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const { checkIn, checkOut } = item;
+  const { checkIn, checkOut, lastNight } = item;
   const path = item.attendanceId
     ? `/records/${item.attendanceId}`
     : `/memberships/${item.membershipId}`;
@@ -46,6 +46,11 @@ export function BoardRow({ item }) {
               <Pill tone="warning" icon="flag" label={t('attendance.tags.flagged')} />
             )}
           </Row>
+        )}
+        {lastNight && (
+          <Text variant="pill" color={lastNight.status === 'absent' ? 'bad' : 'secondary'}>
+            {t(`attendance.board.lastNight.${lastNight.status}`, lastNight)}
+          </Text>
         )}
       </PersonRow>
       {item.overdue && (

@@ -1,7 +1,13 @@
 import { requestPrefillInput } from '@dangbeon/rules/inputs/requests.js';
 import { toKoreanDate } from '@dangbeon/rules/time.js';
+import { useJobs } from '../../api/calculators';
 import { useRequestSubject } from '../../api/requests';
 import { useStores } from '../../api/stores';
+
+function listJobStores(jobs) {
+  const namesById = new Map(jobs.map(({ storeId, storeName }) => [storeId, storeName]));
+  return [...namesById].map(([id, name]) => ({ id, name }));
+}
 
 /**
  * Completes a link's parameters with the store and date of the shift or record that they name.
@@ -10,13 +16,19 @@ import { useStores } from '../../api/stores';
 export function useRequestPrefill(params) {
   const linked = requestPrefillInput.parse(params ?? {});
   const storesQuery = useStores();
+  const jobsQuery = useJobs();
   const subjectQuery = useRequestSubject(linked);
   if (!storesQuery.data) return { pendingQuery: storesQuery };
+  if (jobsQuery.isLoading && !jobsQuery.isFetched) return { pendingQuery: jobsQuery };
   if (subjectQuery.isLoading && !subjectQuery.isFetched) return { pendingQuery: subjectQuery };
 
   // A shift that was cancelled since the link was made is not found, and the other parameters apply.
   const subject = subjectQuery.data;
-  const stores = storesQuery.data.items;
+  // A correction affects pay, so it can also go to a store that the worker has left.
+  const includesFormerStores = linked.type === 'correction' && jobsQuery.data !== undefined;
+  const stores = includesFormerStores
+    ? listJobStores(jobsQuery.data.items)
+    : storesQuery.data.items;
   const checkInstant = linked.checkIn ?? linked.checkOut;
   const prefill = {
     ...linked,

@@ -6,6 +6,7 @@ import { FlagReview } from '../../components/attendance/FlagReview';
 import { RecordActions } from '../../components/attendance/RecordActions';
 import { RecordHistory } from '../../components/attendance/RecordHistory';
 import { RecordSummary } from '../../components/attendance/RecordSummary';
+import { RecordCorrectionNotice } from '../../components/requests/PendingCorrectionNotice';
 import { Card, Notice, Page, QueryView, Scroll } from '../../components/ui';
 
 export function RecordScreen({ route }) {
@@ -25,6 +26,7 @@ export function RecordScreen({ route }) {
           <Scroll>
             <RecordSummary record={record} />
             {record.periodClosed && <Notice message={t('attendance.record.periodClosed')} />}
+            <RecordCorrectionNotice record={record} />
             {record.flags.length > 0 && (
               <Card>
                 <FlagReview record={record} canReview={isOwner} />

@@ -3,6 +3,7 @@ import { useFlaggedRecords } from '../../api/attendance';
 import { useStore } from '../../api/stores';
 import { FlagReview } from '../../components/attendance/FlagReview';
 import { RecordCard } from '../../components/attendance/RecordCard';
+import { RecordCorrectionNotice } from '../../components/requests/PendingCorrectionNotice';
 import { Page, QueryList, StateMessage } from '../../components/ui';
 
 export function FlaggedRecordsScreen({ route }) {
@@ -16,6 +17,7 @@ export function FlaggedRecordsScreen({ route }) {
         query={records}
         renderItem={(record) => (
           <RecordCard showsDate record={record}>
+            <RecordCorrectionNotice record={record} />
             <FlagReview canReview record={record} />
           </RecordCard>
         )}
