@@ -8,6 +8,7 @@ export default {
   storeCount_other: '{{count}} stores',
   staffCount_one: '{{count}} person',
   staffCount_other: '{{count}} people',
+  overdueCount: '{{overdueCount}} overdue',
   waiting: {
     applications_one: '{{count}} application',
     applications_other: '{{count}} applications',

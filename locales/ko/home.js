@@ -6,6 +6,7 @@ export default {
   emptyBody: '매장 위치와 출퇴근 방법을 정하면 직원을 뽑고 근무표를 짤 수 있어요.',
   storeCount: '매장 {{count}}곳',
   staffCount: '직원 {{count}}명',
+  overdueCount: '미출근 {{overdueCount}}명',
   waiting: {
     applications: '지원 {{count}}건',
     requests: '요청 {{count}}건',

@@ -38,7 +38,7 @@ export function PendingChecks() {
   );
 }
 
-/** Queued checks that the server refused. Each stays until the worker dismisses it. */
+/** Queued checks that the server refused. Each stays until it is dismissed or sent as a correction. */
 export function RefusedChecks() {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
@@ -52,7 +52,7 @@ export function RefusedChecks() {
           <Notice tone="bad" message={check.message} />
           <Button
             label={t('checks.requestCorrection')}
-            onPress={() => linkTo(getCorrectionLink(check))}
+            onPress={() => linkTo(getCorrectionLink({ ...check, refusedCheckId: check.id }))}
           />
           <Button
             variant="plain"

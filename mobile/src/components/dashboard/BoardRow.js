@@ -1,10 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePendingCorrection } from '../../api/requests';
 import { SPACE } from '../../constants/layout';
 import { DutyPill } from '../attendance/AttendancePills';
 import { formatWorkerName, joinDetails } from '../attendance/recordText';
 import { FindCoverButton } from '../coverage/FindCoverButton';
+import { PendingCorrectionNotice } from '../requests/PendingCorrectionNotice';
 import { Button, Card, PersonRow, Pill, Row, Text } from '../ui';
 
 function formatShifts(t, { shift, nextShift, checkIn }) {
@@ -13,6 +15,25 @@ function formatShifts(t, { shift, nextShift, checkIn }) {
     !shift && checkIn && t('attendance.flags.unscheduled.label'),
     nextShift && t('attendance.board.nextShift', nextShift),
   ]);
+}
+
+/** A worker whose check failed is at the store, and has sent a correction instead. */
+function OverdueActions({ item: { workerId, shift } }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const pendingCorrection = usePendingCorrection({ shiftId: shift.id });
+  return (
+    <>
+      {pendingCorrection && <PendingCorrectionNotice request={pendingCorrection} />}
+      <Button
+        variant="secondary"
+        icon="chatbubble-outline"
+        label={t('attendance.board.message')}
+        onPress={() => linkTo(`/chat/${workerId}`)}
+      />
+      <FindCoverButton shiftId={shift.id} />
+    </>
+  );
 }
 
 export function BoardRow({ item }) {
@@ -53,15 +74,7 @@ export function BoardRow({ item }) {
           </Text>
         )}
       </PersonRow>
-      {item.overdue && (
-        <Button
-          variant="secondary"
-          icon="chatbubble-outline"
-          label={t('attendance.board.message')}
-          onPress={() => linkTo(`/chat/${item.workerId}`)}
-        />
-      )}
-      {item.overdue && <FindCoverButton key={item.shift.id} shiftId={item.shift.id} />}
+      {item.overdue && <OverdueActions key={item.shift.id} item={item} />}
     </Card>
   );
 }

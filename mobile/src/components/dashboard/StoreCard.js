@@ -14,6 +14,7 @@ export function StoreCard({ store }) {
   const categoryLabel = useCategoryLabel(store.category);
   const { data: board } = useBoard(store.id);
   const waitingCounts = Object.entries(board?.waiting ?? {}).filter(([, count]) => count > 0);
+  const overdueCount = board?.items.filter((item) => item.overdue).length ?? 0;
   return (
     <Card onPress={() => linkTo(`/stores/${store.id}`)}>
       <ListRow
@@ -39,8 +40,11 @@ export function StoreCard({ store }) {
           ))}
         </Row>
       </Inset>
-      {waitingCounts.length > 0 && (
+      {(overdueCount > 0 || waitingCounts.length > 0) && (
         <Row gap="xs" wrap>
+          {overdueCount > 0 && (
+            <Pill tone="bad" icon="alarm" label={t('home.overdueCount', { overdueCount })} />
+          )}
           {waitingCounts.map(([name, count]) => (
             <Pill key={name} tone="warning" label={t(`home.waiting.${name}`, { count })} />
           ))}
