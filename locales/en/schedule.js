@@ -147,7 +147,7 @@ export default {
     emptyTitle: 'No shifts in this week',
     emptyBody: 'You are notified when a store publishes shifts for you.',
     viewRecord: 'View the record',
-    findStores: 'Find stores',
+    findStores: 'Find Stores',
     working: 'Working',
     left: 'Worked',
     absent: 'Absent',

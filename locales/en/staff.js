@@ -5,7 +5,7 @@ export default {
   former: 'Former',
   search: 'Search by name',
   hourlyWage: 'Hourly wage',
-  wageUnit: 'KRW',
+  wageUnit: 'won',
   wagePerHour: '{{wage, won}} an hour',
   underMinimum: 'Under minimum wage',
   minimumWageWarning: 'This wage is under the legal minimum of {{minimumWage, won}} an hour.',

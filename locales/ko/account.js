@@ -8,10 +8,10 @@ export default {
       applications: '내 지원 내역',
       join: '초대 코드로 합류',
       requests: '요청',
-      records: '출퇴근 기록',
+      records: '내 출퇴근 기록',
       availability: '근무 가능 시간',
       pay: '예상 급여',
-      payslips: '급여명세서',
+      payslips: '임금명세서',
       calculator: '계산기',
       notifications: '알림 설정',
       language: '언어',
@@ -31,7 +31,7 @@ export default {
   },
   profile: {
     title: '프로필',
-    nameHint: '함께 일하는 사람들에게 보이고, 급여명세서에도 적히는 이름이에요.',
+    nameHint: '함께 일하는 사람들에게 보이고, 임금명세서에도 적히는 이름이에요.',
     role: '역할',
   },
   language: {
@@ -44,7 +44,7 @@ export default {
     add: '패스키 추가',
     added: '패스키를 추가했어요',
     notAdded: '패스키를 추가하지 않았어요.',
-    emptyTitle: '인증번호 없이 로그인하세요',
+    emptyTitle: '인증번호 없이 로그인해 보세요',
     intro:
       '패스키가 있으면 지문, 얼굴, 화면 잠금으로 로그인해요. 생체 정보는 기기 밖으로 나가지 않아요.',
     unsupported: '이 기기나 브라우저에서는 패스키를 만들 수 없어요.',
@@ -80,15 +80,15 @@ export default {
     topics: {
       profile: {
         title: '이메일, 이름, 생년월일',
-        body: '이메일은 로그인에 써요. 이름은 함께 일하는 사람과 지원한 매장에 보여요. 생년월일은 선택 사항이고, 18세 미만 근로 제한 안내와 급여명세서, 실업급여 계산에 쓰여요.',
+        body: '이메일은 로그인에 써요. 이름은 함께 일하는 사람과 지원한 매장에 보여요. 생년월일은 선택 사항이고, 18세 미만 근로 제한 안내와 임금명세서, 실업급여 계산에 쓰여요.',
       },
       work: {
         title: '근무표, 출퇴근, 급여',
-        body: '급여 계산에 써요. 출퇴근 기록과 급여는 본인과 그 매장 사장님만 볼 수 있어요. 동료에게는 공개된 근무표만 보여요.',
+        body: '급여 계산에 써요. 출퇴근 기록과 급여는 본인과 그 매장 사장님만 볼 수 있어요. 동료에게는 게시된 근무표만 보여요.',
       },
       messages: {
         title: '메시지와 요청',
-        body: '그 대화나 요청에 참여한 사람에게만 보여요. 고객지원 담당자는 1:1 문의만 볼 수 있어요.',
+        body: '그 대화나 요청에 참여한 사람에게만 보여요. 고객센터 담당자는 1:1 문의만 볼 수 있어요.',
       },
       devices: {
         title: '기기',
@@ -144,7 +144,7 @@ export default {
       },
       workerPreparation: {
         title: '삭제되기 전에',
-        body: '임금이나 실업급여를 청구할 때 필요할 수 있으니 급여명세서를 저장해 두세요. 사장님께도 법정 보관 서류를 저장하도록 알려 드려요.',
+        body: '임금이나 실업급여를 청구할 때 필요할 수 있으니 임금명세서를 저장해 두세요. 사장님께도 법정 보관 서류를 저장하도록 알려 드려요.',
       },
       ownerRecords: {
         title: '내 매장',
@@ -178,7 +178,7 @@ export default {
     },
     ownerDeletionRequested: {
       title: '{{storeName}}의 당번 이용이 종료돼요',
-      body: '{{date, date}}에 앱에서 매장이 닫혀요. 내 출퇴근 기록과 급여명세서는 남아요.',
+      body: '{{date, date}}에 앱에서 매장이 닫혀요. 내 출퇴근 기록과 임금명세서는 남아요.',
     },
     ownerDeletionCancelled: {
       title: '{{storeName}}에서 당번을 계속 써요',

@@ -30,7 +30,7 @@ export default {
     longBreak: { label: '긴 휴게', detail: '휴게 시간이 일한 시간보다 길어요.' },
     unscheduled: {
       label: '근무표 외 근무',
-      detail: '근무표에 없던 근무예요. 급여에는 들어가지만 소정 근로시간에는 더하지 않아요.',
+      detail: '근무표에 없던 근무예요. 급여에는 들어가지만 소정근로시간에는 더하지 않아요.',
     },
     delayedSync: {
       label: '늦게 전송됨',
@@ -63,7 +63,7 @@ export default {
   },
   fields: {
     worker: '직원',
-    findWorker: '이름으로 찾기',
+    findWorker: '이름으로 검색',
     date: '출근한 날짜',
     checkIn: '출근',
     checkOut: '퇴근',
@@ -101,7 +101,7 @@ export default {
     void: '무효 처리',
     voidTitle: '이 기록을 무효로 할까요?',
     voidBody: '이 시간은 급여에서 빠지고 해당 근무는 결근이 돼요. 수정 이력은 남아요.',
-    requestCorrection: '정정 요청하기',
+    requestCorrection: '출퇴근 정정 요청',
     periodClosed: '급여가 마감된 날이에요. 사장님이 마감을 풀어야 수정할 수 있어요.',
     preview: '출근부터 퇴근까지 {{minutes, duration}}이에요.',
     previewNextDay: '출근부터 다음 날 퇴근까지 {{minutes, duration}}이에요.',
@@ -120,7 +120,7 @@ export default {
       correction: '정정 요청 승인',
     },
     checksTitle: '인증 내역',
-    distance: '매장에서 {{distanceM, number}} m (오차 {{accuracyM, number}} m)',
+    distance: '매장에서 {{distanceM, number}}m (오차 {{accuracyM, number}}m)',
     received: '오프라인에서 찍고 {{receivedAt, dateTime}}에 전송됨',
   },
   review: {
@@ -141,13 +141,13 @@ export default {
     marks: { worked: '근무', late: '지각', flagged: '확인 필요', absent: '결근' },
   },
   validation: {
-    worker: '근무한 직원을 골라 주세요.',
+    worker: '근무한 직원을 선택해 주세요.',
     proof: '출퇴근은 GPS, Wi-Fi, QR 코드 중 하나로 인증해야 해요.',
   },
   errors: {
-    tooFar: '너무 멀어요 ({{distanceM, number}} m)',
+    tooFar: '너무 멀어요 ({{distanceM, number}}m)',
     poorAccuracy:
-      '너무 멀어요 ({{distanceM, number}} m). 위치 오차가 {{accuracyM, number}} m인데, 100 m 이내여야 해요.',
+      '너무 멀어요 ({{distanceM, number}}m). 위치 오차가 {{accuracyM, number}}m인데, 100m 이내여야 해요.',
     wifiUnreadable: 'Wi-Fi 정보를 읽을 수 없어요. 보통 위치 권한이 있어야 읽을 수 있어요.',
     wifiMismatch: '매장 Wi-Fi에 연결되어 있지 않아요.',
     qrInvalid: '출퇴근용 QR 코드가 아니에요.',
@@ -171,7 +171,7 @@ export default {
     recordTooLong: '기록 하나는 {{maxHours}}시간을 넘을 수 없어요.',
     overlap: '{{checkIn, dateTime}}에 시작한 기록과 겹쳐요.',
     overlapElsewhere: '다른 매장의 근무 기록과 겹쳐요.',
-    shiftNotPublished: '공개된 근무표에 없는 근무예요.',
+    shiftNotPublished: '게시된 근무표에 없는 근무예요.',
     nothingToVoid: '무효로 할 근무 시간이 없는 기록이에요.',
     notFlagged: '이제 확인할 필요가 없는 기록이에요.',
     noScheduledEnd: '근무표에 없는 근무라 예정된 퇴근 시각이 없어요. 시각을 직접 수정해 주세요.',
@@ -180,19 +180,19 @@ export default {
   notifications: {
     checkedIn: {
       title: '출근',
-      body: '{{name}} 님이 {{at, dateTime}}에 {{storeName}}에 출근했어요.',
+      body: '{{name}}님이 {{at, dateTime}}에 {{storeName}}에 출근했어요.',
     },
     checkedInLate: {
       title: '지각 출근',
-      body: '{{name}} 님이 {{at, dateTime}}에 {{storeName}}에 늦게 출근했어요.',
+      body: '{{name}}님이 {{at, dateTime}}에 {{storeName}}에 늦게 출근했어요.',
     },
     checkedOut: {
       title: '퇴근',
-      body: '{{name}} 님이 {{at, dateTime}}에 {{storeName}}에서 퇴근했어요.',
+      body: '{{name}}님이 {{at, dateTime}}에 {{storeName}}에서 퇴근했어요.',
     },
     noShow: {
       title: '아직 출근 전이에요',
-      body: '{{name}} 님이 {{storeName}} {{date, monthDay}} {{start}} 근무에 출근하지 않았어요.',
+      body: '{{name}}님이 {{storeName}} {{date, monthDay}} {{start}} 근무에 출근하지 않았어요.',
     },
     markedAbsent: {
       title: '결근으로 기록됐어요',
@@ -200,7 +200,7 @@ export default {
     },
     reviewNeeded: {
       title: '확인할 기록이 있어요',
-      body: '{{name}} 님이 {{storeName}}에서 퇴근을 찍지 않아 {{at, dateTime}}에 자동 퇴근 처리됐어요.',
+      body: '{{name}}님이 {{storeName}}에서 퇴근을 찍지 않아 {{at, dateTime}}에 자동 퇴근 처리됐어요.',
     },
     autoCheckedOut: {
       title: '퇴근을 찍지 않았어요',

@@ -16,7 +16,7 @@ export default {
     search: '이름으로 검색',
     more: '더 보기',
   },
-  week: { previous: '이전 주', next: '다음 주', caption: '공개된 근무표 기준' },
+  week: { previous: '이전 주', next: '다음 주', caption: '게시된 근무표 기준' },
   fields: {
     startDate: '입사일',
     lastDay: '마지막 근무일',
@@ -64,7 +64,7 @@ export default {
     lastDay: '마지막 근무일 (전 직원 기준)',
     hint: '직원을 누르면 값을 확인하거나 고칠 수 있어요.',
     incomplete: '입력 필요',
-    edited: '수정함',
+    edited: '수정됨',
     missing: '빠진 값: {{fields}}',
     incompleteCount: '{{count}}명은 빠진 값이 있어 합계에 넣지 않았어요.',
     emptyTitle: '이 날짜에는 직원이 없어요',
@@ -164,7 +164,7 @@ export default {
     missedShift: '출근하지 않은 근무가 있어요.',
   },
   validation: {
-    kind: '퇴직금, 주휴수당, 실업급여 중에서 골라 주세요.',
+    kind: '퇴직금, 주휴수당, 실업급여 중에서 선택해 주세요.',
     lastDayBeforeStart: '마지막 근무일은 입사일보다 빠를 수 없어요.',
   },
   errors: {

@@ -20,7 +20,7 @@ export default {
   seeAll: '전체 보기',
   today: '오늘',
   optionalLabel: '{{label}} (선택)',
-  countLabel: '{{label}}, {{count}} 건',
+  countLabel: '{{label}}, {{count}}건',
   notifications: '알림',
   role: { owner: '사장님', worker: '직원' },
   method: { gps: 'GPS', wifi: 'Wi-Fi', qr: 'QR', manual: '직접 입력' },
@@ -55,9 +55,9 @@ export default {
     goHome: '홈으로',
   },
   discard: {
-    title: '입력한 내용을 버릴까요?',
-    body: '아직 저장하지 않은 내용이 있어요.',
-    confirm: '버리기',
+    title: '저장하지 않고 나갈까요?',
+    body: '지금 나가면 입력한 내용이 사라져요.',
+    confirm: '나가기',
     cancel: '계속 입력',
   },
   validation: {
@@ -89,6 +89,6 @@ export default {
     unreachable: '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
     unexpected: '문제가 생겼어요. 다시 시도해 주세요.',
     periodClosed:
-      '{{from, monthDay}} ~ {{to, monthDay}} 급여가 마감되었어요. 사장님이 먼저 마감을 풀어야 해요.',
+      '{{from, monthDay}} ~ {{to, monthDay}} 급여가 마감됐어요. 사장님이 먼저 마감을 풀어야 해요.',
   },
 };

@@ -50,7 +50,7 @@ export default {
   cover: {
     find: '대타 구하기',
     waiting: '대타 구하는 중',
-    coveredBy: '{{name}} 님이 {{start}}부터 대타로 일해요',
+    coveredBy: '{{name}}님이 {{start}}부터 대타로 일해요',
     body: '먼저 맡는 직원에게 배정되고, 사장님께 바로 알려 드려요.',
     noShowBody: '대타가 정해지기 전에 원래 직원이 출근하면 모집은 자동으로 취소돼요.',
     freeStaff: '가능한 직원 {{count}}명',
@@ -118,7 +118,7 @@ export default {
   notifications: {
     claimed: {
       title: '빈 근무가 채워졌어요',
-      body: '{{name}} 님이 {{storeName}} {{date, day}} {{start}}–{{end}} 근무를 맡았어요.',
+      body: '{{name}}님이 {{storeName}} {{date, day}} {{start}}–{{end}} 근무를 맡았어요.',
     },
   },
   validation: {

@@ -36,7 +36,7 @@ export default {
     messageLength: '{{length}} / {{maxLength}}자',
     privacy: '사장님은 이름, 나이, 메시지만 볼 수 있어요. 사진과 이메일은 보이지 않아요.',
     send: '보내기',
-    pending: '사장님에게 지원서를 보냈어요. 결과가 나오면 알려 드릴게요.',
+    pending: '사장님께 지원서를 보냈어요. 결과가 나오면 알려 드릴게요.',
   },
   own: {
     title: '내 지원 내역',
@@ -52,7 +52,7 @@ export default {
     validity: '유효 기간',
     days: '{{count}}일',
     create: '초대 만들기',
-    emptyTitle: '함께 일하는 직원을 초대해요',
+    emptyTitle: '함께 일하는 직원을 초대해 보세요',
     emptyBody:
       '초대 하나를 모두가 쓸 수 있고, 지원 받기를 꺼 두어도 돼요. 직원이 신청하면 시급을 정해 수락해 주세요.',
     qrLabel: '초대 링크 QR 코드',
@@ -63,12 +63,13 @@ export default {
     copy: '링크 복사',
     revoke: '초대 중지',
     revokeTitle: '초대를 중지할까요?',
-    revokeBody: '코드, 링크, QR 코드를 더는 쓸 수 없어요. 이미 신청한 사람은 지원자 목록에 남아요.',
+    revokeBody:
+      '코드, 링크, QR 코드를 더 이상 쓸 수 없어요. 이미 신청한 사람은 지원자 목록에 남아요.',
     waiting: '{{count}}명이 수락을 기다리고 있어요.',
     review: '지원자 보기',
   },
   join: {
-    title: '초대로 합류',
+    title: '초대 코드로 합류',
     code: '초대 코드',
     codeHint: '사장님이 보낸 8자리 코드를 입력하거나 링크를 붙여 넣어 주세요.',
     submit: '합류 신청',
@@ -84,8 +85,8 @@ export default {
       body: '{{name}}님이 초대를 받고 {{storeName}}에 합류를 신청했어요.',
     },
     accepted: {
-      title: '채용되었어요',
-      body: '{{storeName}}에 시급 {{hourlyWage, won}}으로 채용되었어요.',
+      title: '채용됐어요',
+      body: '{{storeName}}에 시급 {{hourlyWage, won}}으로 채용됐어요.',
     },
     rejected: {
       title: '지원 결과 안내',
@@ -96,7 +97,7 @@ export default {
     alreadyApplied: '이 매장에 이미 지원했어요.',
     alreadyEmployed: '이미 이 매장에서 일하고 있어요.',
     alreadyDecided: '이미 처리된 지원서예요.',
-    cannotRehire: '이미 재직 중이거나 계정을 삭제한 직원이에요.',
+    cannotRehire: '이미 재직 중이거나 탈퇴한 직원이에요.',
     closedToApplicants: '지금은 지원을 받지 않는 매장이에요.',
     inviteNotFound: '잘못되었거나 만료·중지된 초대예요. 사장님께 새 초대를 받아 주세요.',
     tooManyInvites: '초대는 매장당 {{limit}}개까지 만들 수 있어요. 먼저 하나를 중지해 주세요.',

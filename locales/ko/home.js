@@ -1,7 +1,7 @@
 export default {
   greeting: '오늘도 반가워요',
   storesTitle: '내 매장',
-  createStore: '매장 만들기',
+  createStore: '매장 등록',
   emptyTitle: '첫 매장을 등록해 보세요',
   emptyBody: '매장 위치와 출퇴근 방법을 정하면 직원을 뽑고 근무표를 짤 수 있어요.',
   storeCount: '매장 {{count}}곳',
@@ -19,7 +19,7 @@ export default {
   tiles: {
     staff: { title: '직원', caption: '시급과 초대' },
     schedule: { title: '근무표', caption: '다음 주 근무 짜기' },
-    applications: { title: '지원자', caption: '채용 또는 거절' },
+    applications: { title: '지원자', caption: '수락 또는 거절' },
     requests: { title: '요청', caption: '대타, 휴무, 정정' },
     records: { title: '출퇴근 기록', caption: '확인과 수정' },
     qr: { title: 'QR 화면', caption: '카운터에 띄우기' },

@@ -16,13 +16,13 @@ export default {
   },
   categories: {
     messenger: { label: '메시지', detail: '채팅, 문의 답변' },
-    schedule: { label: '근무표', detail: '근무표 공개와 변경, 대타 모집' },
+    schedule: { label: '근무표', detail: '근무표 게시와 변경, 대타 모집' },
     reminders: { label: '출퇴근 미리 알림', detail: '근무 시작 전과 끝날 때' },
     attendance: { label: '출퇴근', detail: '출근, 퇴근, 미출근, 기록 수정' },
     requests: { label: '요청', detail: '대타, 기록 정정, 휴무' },
     hiring: { label: '채용', detail: '지원, 채용 결과, 근로 조건' },
-    payroll: { label: '급여', detail: '급여명세서, 급여 조정' },
-    account: { label: '계정', detail: '계정 삭제 안내' },
+    payroll: { label: '급여', detail: '임금명세서, 급여 조정' },
+    account: { label: '계정', detail: '회원 탈퇴 안내' },
   },
   reminders: {
     start: {

@@ -60,9 +60,9 @@ export default {
       '급여 마감 뒤에 도착한 기록이에요. 기록은 남아 있고, 사장님이 마감을 풀기 전까지는 미지급 상태예요.',
     label: '미지급',
     partLabel: '일부 미지급',
-    times: '{{checkIn, time}}~{{checkOut, time}}',
+    times: '{{checkIn, time}}–{{checkOut, time}}',
     openTimes: '{{checkIn, time}} 출근',
-    paidTimes: '{{paidCheckIn, time}}~{{paidCheckOut, time}} 반영됨',
+    paidTimes: '{{paidCheckIn, time}}–{{paidCheckOut, time}} 반영됨',
   },
   kinds: {
     bonus: '상여금',
@@ -86,8 +86,8 @@ export default {
     nameHint: '이름과 금액은 직원에게도 보여요.',
     removeTitle: '이 항목을 삭제할까요?',
     removeBody: '이 항목 없이 급여를 다시 계산하고, 직원에게 알림이 가요.',
-    net: '반영 후 실지급액',
-    netSoFar: '지금까지 실지급액 (반영 후)',
+    net: '반영 후 실수령액',
+    netSoFar: '지금까지 실수령액 (반영 후)',
   },
   payslip: {
     title: '임금명세서',
@@ -207,6 +207,6 @@ export default {
     payDateTooEarly: '지급일은 {{from, date}}보다 빠를 수 없어요.',
     unsettled: '마감 전에 처리할 일이 {{count}}건 있어요. 급여 정산에서 확인해 주세요.',
     notYetEmployed: '이 직원이 입사하기 전의 기간이에요.',
-    invalidCursor: '목록의 해당 페이지가 없어요. 목록을 새로 고쳐 주세요.',
+    invalidCursor: '목록에 없는 페이지예요. 목록을 새로 고쳐 주세요.',
   },
 };

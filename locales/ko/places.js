@@ -19,5 +19,5 @@ export default {
     emptyBody: '반경을 넓히거나 다른 업종, 다른 지역으로 찾아보세요.',
     widen: '{{radiusKm}}km 안에서 찾기',
   },
-  validation: { radius: '반경은 1, 3, 5km 중에서 골라 주세요.' },
+  validation: { radius: '반경은 1, 3, 5km 중에서 선택해 주세요.' },
 };

@@ -1,7 +1,7 @@
 export default {
   new: '새 요청',
   viewWeek: '그 주 근무표 보기',
-  message: '{{name}} 님에게 메시지 보내기',
+  message: '{{name}}님에게 메시지 보내기',
   type: {
     swap: '대타·교대',
     correction: '출퇴근 정정',
@@ -24,7 +24,7 @@ export default {
   },
   turn: {
     mine: '내가 답할 차례',
-    colleague: '{{name}} 님 답변 대기',
+    colleague: '{{name}}님 답변 대기',
     owner: '사장님 승인 대기',
   },
   entry: {
@@ -44,7 +44,7 @@ export default {
     body: '매장에 채용되면 요청을 보낼 수 있어요.',
   },
   facts: {
-    takes: '{{name}} 님이 맡는 근무',
+    takes: '{{name}}님이 맡는 근무',
     dayOff: '쉬는 날',
     cancels: '취소될 근무',
     cancelled: '취소된 근무',
@@ -67,9 +67,9 @@ export default {
     absent: '그 주에 결근이 있어요.',
   },
   conflict: {
-    legalLimit: '{{name}} 님이 맡으면 법정 근로시간 제한에 어긋나요.',
-    overlap: '{{name}} 님은 그 시간에 다른 근무가 있어서 먼저 옮겨야 해요.',
-    leave: '{{name}} 님은 그날 휴무예요.',
+    legalLimit: '{{name}}님이 맡으면 법정 근로시간 제한에 어긋나요.',
+    overlap: '{{name}}님은 그 시간에 다른 근무가 있어서 먼저 옮겨야 해요.',
+    leave: '{{name}}님은 그날 휴무예요.',
   },
   ownConflict: {
     legalLimit: '이 근무를 맡으면 법정 근로시간 제한에 어긋나요.',
@@ -104,7 +104,7 @@ export default {
   cancelCause: {
     shiftChanged: '근무가 바뀌어 취소됐어요',
     shiftStarted: '근무가 시작되어 취소됐어요',
-    employmentEnded: '근로가 종료되어 취소됐어요',
+    employmentEnded: '퇴사 처리되어 취소됐어요',
   },
   form: {
     submit: '요청 보내기',
@@ -124,7 +124,7 @@ export default {
   },
   swap: {
     shift: '내 근무',
-    otherShift: '다른 근무 고르기',
+    otherShift: '다른 근무 선택',
     colleague: '부탁할 동료',
     colleagueHint: '동료가 수락하고 사장님이 승인하기 전까지는 내 근무예요.',
     working: '그 시간에 근무가 있어요',
@@ -157,19 +157,19 @@ export default {
   notifications: {
     swapSent: {
       title: '대타 요청이 왔어요',
-      body: '{{name}} 님이 {{storeName}} {{date, day}} 근무를 부탁했어요.',
+      body: '{{name}}님이 {{storeName}} {{date, day}} 근무를 부탁했어요.',
     },
     leaveSent: {
       title: '휴무 요청이 왔어요',
-      body: '{{storeName}} {{name}} 님이 {{date, day}} 휴무를 요청했어요.',
+      body: '{{storeName}} {{name}}님이 {{date, day}} 휴무를 요청했어요.',
     },
     correctionSent: {
       title: '출퇴근 정정 요청이 왔어요',
-      body: '{{storeName}} {{name}} 님이 {{date, day}} 기록 정정을 요청했어요.',
+      body: '{{storeName}} {{name}}님이 {{date, day}} 기록 정정을 요청했어요.',
     },
     swapAccepted: {
       title: '대타가 사장님 승인을 기다려요',
-      body: '{{name}} 님이 {{storeName}} {{date, day}} 대타를 수락했어요.',
+      body: '{{name}}님이 {{storeName}} {{date, day}} 대타를 수락했어요.',
     },
     swapConfirmed: {
       title: '대타가 승인됐어요',
@@ -185,11 +185,11 @@ export default {
     },
     declined: {
       title: '요청이 거절됐어요',
-      body: '{{name}} 님이 {{storeName}} {{date, day}} 요청을 거절했어요.',
+      body: '{{name}}님이 {{storeName}} {{date, day}} 요청을 거절했어요.',
     },
     cancelled: {
       title: '요청이 취소됐어요',
-      body: '{{name}} 님이 {{storeName}} {{date, day}} 요청을 취소했어요.',
+      body: '{{name}}님이 {{storeName}} {{date, day}} 요청을 취소했어요.',
     },
     shiftChanged: {
       title: '대타 요청이 취소됐어요',
@@ -201,12 +201,12 @@ export default {
     },
     employmentEnded: {
       title: '요청이 취소됐어요',
-      body: '근로가 종료되어 {{storeName}} {{date, day}} 요청이 취소됐어요.',
+      body: '퇴사 처리되어 {{storeName}} {{date, day}} 요청이 취소됐어요.',
     },
   },
   validation: {
-    shift: '근무를 골라 주세요.',
-    colleague: '동료를 골라 주세요.',
+    shift: '근무를 선택해 주세요.',
+    colleague: '동료를 선택해 주세요.',
     checkOutRange: '퇴근은 출근 뒤 24시간 안이어야 해요.',
   },
   errors: {
@@ -215,7 +215,7 @@ export default {
     notEmployed: '{{date, day}}에는 이 매장 직원이 아니에요.',
     notPending: '이미 처리된 요청이에요.',
     shiftStarted: '이미 시작된 근무는 바꿀 수 없어요.',
-    swapWithSelf: '나 말고 다른 사람을 골라 주세요.',
+    swapWithSelf: '나 말고 다른 사람을 선택해 주세요.',
     notColleagueShift: '대신 맡을 근무가 이 동료의 근무가 아니에요.',
     turnOf: {
       colleague: '동료가 먼저 수락해야 해요.',

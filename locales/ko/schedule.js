@@ -1,10 +1,10 @@
 export default {
   store: '매장',
   openRow: '빈 근무',
-  searchName: '이름으로 찾기',
+  searchName: '이름으로 검색',
   noNameMatch: '그런 이름의 직원이 없어요.',
-  morePeople: '나머지 {{hiddenCount}}명은 이름으로 찾아 주세요.',
-  choosePerson: '사람 고르기',
+  morePeople: '나머지 {{hiddenCount}}명은 이름으로 검색해 주세요.',
+  choosePerson: '직원 선택',
   lengthWithBreak: '{{minutes, duration}} + 휴게 {{breakMin}}분',
   lengthWithoutBreak: '{{minutes, duration}}, 휴게 없음',
   draftCount: '임시 {{count}}개',
@@ -60,20 +60,20 @@ export default {
     move: '옮기기',
     day: '요일',
     person: '담당자',
-    openDetail: '시간 되는 직원이 먼저 신청해요',
+    openDetail: '시간 되는 직원이 선착순으로 맡아요',
     addAnother: '이날 근무 하나 더 추가',
     reason: '사유',
-    publishedHint: '게시된 근무라서 바꾸면 {{name}} 님에게 알려요.',
+    publishedHint: '게시된 근무라서 바꾸면 {{name}}님에게 알려요.',
     checkedInHint:
-      '{{name}} 님이 이미 출근했어요. 시간을 바꾸면 주휴수당이 달라질 수 있어 사유를 함께 알려요.',
+      '{{name}}님이 이미 출근했어요. 시간을 바꾸면 주휴수당이 달라질 수 있어 사유를 함께 알려요.',
     leaveNotice: '휴무를 승인한 날이에요.',
     holidayNotice: '{{holiday}}: 휴일근로수당 50%가 더해져요.',
     partlyRepeated: '저장했지만 빠진 요일이 있어요.',
   },
   cancelShift: {
     title: '이 근무를 취소할까요?',
-    body: '게시된 근무라서 {{name}} 님에게 바로 알려요.',
-    openBody: '직원들이 더 이상 신청할 수 없어요.',
+    body: '게시된 근무라서 {{name}}님에게 바로 알려요.',
+    openBody: '직원들이 더 이상 맡을 수 없어요.',
     confirm: '근무 취소',
     keep: '그대로 두기',
   },
@@ -129,8 +129,8 @@ export default {
   },
   noStore: {
     title: '아직 매장이 없어요',
-    body: '매장을 만들면 여기서 근무표를 짤 수 있어요.',
-    action: '매장 만들기',
+    body: '매장을 등록하면 여기서 근무표를 짤 수 있어요.',
+    action: '매장 등록',
   },
   own: {
     title: '내 근무',
@@ -160,7 +160,7 @@ export default {
     },
     openShift: {
       title: '빈 근무가 있어요',
-      body: '{{storeName}}에서 {{date, day}} {{start}}–{{end}}에 일할 사람을 찾아요. 먼저 신청하면 바로 확정돼요.',
+      body: '{{storeName}}에서 {{date, day}} {{start}}–{{end}}에 일할 사람을 찾아요. 먼저 맡으면 바로 확정돼요.',
     },
     openShifts: {
       title: '빈 근무가 있어요',
@@ -187,7 +187,7 @@ export default {
     monday: '한 주는 월요일에 시작해요.',
     equalTimes: '종료 시각은 시작 시각과 달라야 해요.',
     breakTooLong: '휴게 시간은 근무 시간보다 짧아야 해요.',
-    range: '1일에서 {{maxDays}}일 사이의 기간을 골라 주세요.',
+    range: '1일에서 {{maxDays}}일 사이의 기간을 선택해 주세요.',
   },
   errors: {
     overlap: '{{date, day}} {{start}}–{{end}} 근무와 겹쳐요.',

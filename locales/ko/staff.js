@@ -11,13 +11,13 @@ export default {
   minimumWageWarning: '최저시급 {{minimumWage, won}}보다 낮은 시급이에요.',
   startDate: '입사일',
   startDateHint:
-    '이미 일하고 있는 직원은 실제 첫 근무일을 입력해 주세요. 퇴직금은 이 날부터 계산해요.',
+    '이미 일하고 있는 직원은 실제 첫 근무일을 입력해 주세요. 퇴직금은 이날부터 계산해요.',
   insurance: '보험·공제',
   effectiveFrom: '적용 시작일',
   since: '{{date, date}} 입사',
   startsOn: '{{date, date}} 입사 예정',
   leavesOn: '{{date, monthDay}}까지 근무',
-  period: '{{startDate, date}} – {{endDate, date}}',
+  period: '{{startDate, date}} ~ {{endDate, date}}',
   empty: {
     activeTitle: '아직 직원이 없어요',
     activeBody: '함께 일하는 직원을 초대하거나 지원서를 수락해 보세요.',
@@ -53,7 +53,7 @@ export default {
     lastDay: '마지막 근무일',
     lastDayHint: '오늘이나 지난 날짜는 바로, 이후 날짜는 그날이 지나면 처리돼요.',
     consequences:
-      '{{name}}님은 매장 대화방에서 나가요. 이후 근무와 대기 중인 대타·휴가 요청은 취소되고, 근무 기록과 급여는 남아요.',
+      '{{name}}님은 매장 단체방에서 나가요. 이후 근무와 대기 중인 대타·휴무 요청은 취소되고, 근무 기록과 급여는 남아요.',
   },
   notifications: {
     wageChanged: {
@@ -81,15 +81,15 @@ export default {
       body: '{{storeName}}에서 퇴사 예정을 취소했어요.',
     },
     ended: {
-      title: '퇴사 처리되었어요',
+      title: '퇴사 처리됐어요',
       body: '{{storeName}} 근무가 {{endDate, date}}로 끝났어요. 근무 기록과 급여는 계속 볼 수 있어요.',
     },
   },
   errors: {
     alreadyEnded: '이미 퇴사 처리된 직원이에요.',
-    afterLastDay: '마지막 근무일({{date, date}})까지의 날짜를 골라 주세요.',
+    afterLastDay: '마지막 근무일({{date, date}})까지의 날짜를 선택해 주세요.',
     beforeStart: '마지막 근무일은 입사일({{date, date}})보다 빠를 수 없어요.',
-    workBeforeStart: '{{date, date}}에 근무가 있어요. 그날이나 그 전 날짜를 골라 주세요.',
-    workAfterEnd: '{{date, date}}에 출근 기록이 있어요. 그날이나 그 뒤 날짜를 골라 주세요.',
+    workBeforeStart: '{{date, date}}에 근무가 있어요. 그날이나 그 전 날짜를 선택해 주세요.',
+    workAfterEnd: '{{date, date}}에 출근 기록이 있어요. 그날이나 그 뒤 날짜를 선택해 주세요.',
   },
 };

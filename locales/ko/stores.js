@@ -11,7 +11,7 @@ export default {
     other: '기타',
   },
   form: {
-    createTitle: '매장 만들기',
+    createTitle: '매장 등록',
     editTitle: '매장 수정',
     name: '매장 이름',
     category: '업종',
@@ -44,7 +44,7 @@ export default {
     defaultWage: '기본 시급',
     payday: '급여일',
     paydayUnit: '일',
-    paydayHint: '매월 이 날(1~31일)부터 다음 급여일 전날까지를 한 달로 계산해요.',
+    paydayHint: '매월 이날(1~31일)부터 다음 급여일 전날까지를 한 달로 계산해요.',
     fivePlus: '5인 이상 사업장',
     fivePlusDetail: '야간·연장·휴일 근무에 가산수당이 붙어요.',
     effectiveFromHint:
@@ -64,7 +64,7 @@ export default {
     tooManyBssids: 'BSSID는 20개까지 등록할 수 있어요.',
   },
   errors: {
-    tooManyStores: '매장은 {{limit}}개까지 만들 수 있어요.',
+    tooManyStores: '매장은 {{limit}}개까지 등록할 수 있어요.',
     bssidRequired: 'BSSID를 추가하거나 다른 인증 방법을 켜 주세요.',
     archived: '이용을 종료한 매장이에요.',
   },
