@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { renderScreenBoundary } from '../components/account/CrashBoundary';
 import { useColors } from '../constants/theme';
 import { useServices } from '../device/ServicesContext';
 import { useSessionEnd } from '../store/SessionProvider';
+import { createLinkingOptions } from './linking';
 import { listEffects, listRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -19,10 +20,6 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 // Without `flex: 1` a web card grows with its content, and FlashList mounts every row.
 const STACK_OPTIONS = { headerShown: false, cardStyle: styles.fill };
 
-function mapPathsByName(routes) {
-  return Object.fromEntries(routes.map((route) => [route.name, route.path]));
-}
-
 /** The next person to sign in starts on Home, not on the previous person's page. */
 function resetAddressBar() {
   if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
@@ -31,15 +28,10 @@ function resetAddressBar() {
 export function RoleNavigator({ role }) {
   const { serverUrl } = useServices();
   const colors = useColors();
+  const [isReady, setIsReady] = useState(false);
   const { tabRoutes, stackRoutes } = useMemo(() => listRoutes(role), [role]);
   const linking = useMemo(
-    () => ({
-      prefixes: ['dangbeon://', serverUrl],
-      config: {
-        initialRouteName: 'Tabs',
-        screens: { Tabs: { screens: mapPathsByName(tabRoutes) }, ...mapPathsByName(stackRoutes) },
-      },
-    }),
+    () => createLinkingOptions(serverUrl, { tabRoutes, stackRoutes }),
     [serverUrl, tabRoutes, stackRoutes],
   );
   const theme = useMemo(
@@ -50,33 +42,30 @@ export function RoleNavigator({ role }) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <NavigationContainer linking={linking} theme={theme}>
+      <NavigationContainer linking={linking} theme={theme} onReady={() => setIsReady(true)}>
         <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs">
             {() => (
-              <>
-                <Tabs.Navigator
-                  backBehavior="history"
-                  screenLayout={renderScreenBoundary}
-                  screenOptions={{ headerShown: false }}
-                  tabBar={(props) => (
-                    <TabBar {...props} routes={tabRoutes} hasCheckButton={role === 'worker'} />
-                  )}
-                >
-                  {tabRoutes.map(({ name, component }) => (
-                    <Tabs.Screen key={name} name={name} component={component} />
-                  ))}
-                </Tabs.Navigator>
-                {listEffects(role).map(({ name, component: Effect }) => (
-                  <Effect key={name} />
+              <Tabs.Navigator
+                backBehavior="history"
+                screenLayout={renderScreenBoundary}
+                screenOptions={{ headerShown: false }}
+                tabBar={(props) => (
+                  <TabBar {...props} routes={tabRoutes} hasCheckButton={role === 'worker'} />
+                )}
+              >
+                {tabRoutes.map(({ name, component }) => (
+                  <Tabs.Screen key={name} name={name} component={component} />
                 ))}
-              </>
+              </Tabs.Navigator>
             )}
           </Stack.Screen>
           {stackRoutes.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
+        {/* A link that an effect opens before the navigator is ready would be dropped. */}
+        {isReady && listEffects(role).map(({ name, component: Effect }) => <Effect key={name} />)}
       </NavigationContainer>
     </GestureHandlerRootView>
   );

@@ -87,11 +87,10 @@ export function PlannerGrid({ storeId, weekStart, query, rows, header }) {
       />
       {cell && query.data && (
         <ShiftSheet
-          key={cell.shift?.id ?? 'new'}
           week={query.data}
           rows={rows}
           cell={cell}
-          onAddAnother={() => setCell({ row: cell.row, date: cell.date })}
+          onChangeCell={setCell}
           onClose={() => setCell(null)}
         />
       )}

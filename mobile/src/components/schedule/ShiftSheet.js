@@ -36,11 +36,23 @@ function DayNotices({ form, week, row, date }) {
   );
 }
 
+function getDefaultValues({ row, date, shift }) {
+  return {
+    workerId: row.workerId,
+    date,
+    start: shift?.start ?? '',
+    end: shift?.end ?? '',
+    breakMin: shift?.breakMin ?? 0,
+    reason: '',
+    repeatDates: [],
+  };
+}
+
 /**
  * Adds a shift in a planner cell, or edits `cell.shift`.
  * @param {{ cell: { row: object, date: string, shift?: object } }} props
  */
-export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
+export function ShiftSheet({ week, rows, cell, onChangeCell, onClose }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const showToast = useToast();
@@ -50,15 +62,7 @@ export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
 
   const form = useSchemaForm({
     schema: shiftFormInput,
-    defaultValues: {
-      workerId: cell.row.workerId,
-      date: cell.date,
-      start: shift?.start ?? '',
-      end: shift?.end ?? '',
-      breakMin: shift?.breakMin ?? 0,
-      reason: '',
-      repeatDates: [],
-    },
+    defaultValues: getDefaultValues(cell),
     async onSubmit(values) {
       const { repeats } = await saveShift({ ...values, shiftId: shift?.id });
       const skippedDays = repeats.skipped.map(
@@ -77,6 +81,13 @@ export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
   function applyUsualShift(times) {
     Object.entries(times).forEach(([name, value]) => form.setValue(name, value));
     if (!shift) form.submit();
+  }
+
+  /** The sheet stays mounted, because iOS cannot present a Modal while it dismisses another. */
+  function startAnotherShift() {
+    const emptyCell = { row: cell.row, date: cell.date };
+    form.reset(getDefaultValues(emptyCell));
+    onChangeCell(emptyCell);
   }
 
   return (
@@ -123,7 +134,7 @@ export function ShiftSheet({ week, rows, cell, onAddAnother, onClose }) {
           variant="plain"
           icon="add"
           label={t('schedule.sheet.addAnother')}
-          onPress={onAddAnother}
+          onPress={startAnotherShift}
         />
       )}
     </FormSheet>

@@ -7,6 +7,7 @@ import { SignInStep } from '../../components/auth/SignInStep';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Layout';
 import { useToast } from '../../components/ui/Toast';
+import { useBackButton } from '../../device/useBackButton';
 import { useSession } from '../../store/SessionProvider';
 
 function CodeStep({ email, onChangeEmail }) {
@@ -14,6 +15,7 @@ function CodeStep({ email, onChangeEmail }) {
   const { signIn } = useSession();
   const showToast = useToast();
   const [code, setCode] = useState('');
+  useBackButton(onChangeEmail);
 
   async function resendCode() {
     await requestSignInCode(email);
