@@ -102,9 +102,15 @@ async function assertUnreadableBodiesRefused({ photo, ...request }) {
   assert.equal(truncated.status, 422, truncated.summary);
 }
 
+async function isListRequest(request) {
+  if (request.method !== 'GET') return false;
+  const response = await sendRequest(request);
+  return (await response.text()).includes('"items":');
+}
+
 /** An accepted request can consume what it refers to, so `prepare` then builds another. */
 async function assertUnusualValuesHandled(firstRequest, prepare) {
-  const pagingFields = firstRequest.method === 'GET' ? PAGING_FIELDS : [];
+  const pagingFields = (await isListRequest(firstRequest)) ? PAGING_FIELDS : [];
   const generators = [...listInputFields(firstRequest), ...pagingFields].map(({ keys, value }) =>
     fc.record({ keys: fc.constant(keys), value: generateUnusualValue(value) }),
   );
@@ -136,6 +142,9 @@ async function assertBadInputHandled(route, prepare) {
   await assertInvalidPathsRefused(route, request);
   if (request.method !== 'GET') await assertUnreadableBodiesRefused(request);
   await assertUnusualValuesHandled(request, prepare);
+  // Its success shows that the refusals were about the input. It also restores the sample's values.
+  const { error, summary } = await sendAndAssertHandled(await prepare());
+  assert.equal(error, undefined, summary);
 }
 
 async function prepareVariant({ route, prepare }) {
@@ -145,11 +154,8 @@ async function prepareVariant({ route, prepare }) {
 }
 
 for (const variant of ROUTE_VARIANTS) {
-  test(`${variant.route} (${variant.name}) refuses bad input and changes nothing`, async () => {
-    const { error, summary } = await sendAndAssertHandled(await prepareVariant(variant));
-    assert.equal(error, undefined, summary);
-    await assertBadInputHandled(variant.route, () => prepareVariant(variant));
-  });
+  test(`${variant.route} (${variant.name}) refuses bad input and changes nothing`, () =>
+    assertBadInputHandled(variant.route, () => prepareVariant(variant)));
 }
 
 for (const route of Object.keys(ROUTE_SAMPLES)) {
