@@ -69,12 +69,10 @@ export default {
   },
   fields: {
     worker: 'Worker',
-    findWorker: 'Search by name',
     date: 'Date of check-in',
     checkIn: 'Check-in',
     checkOut: 'Check-out',
     breakMin: 'Break',
-    minuteUnit: 'min',
     breakHint: 'Leave empty to use the shift’s planned break.',
     reason: 'Reason',
     reasonHint: 'The worker is told, and it stays in the history.',
@@ -140,8 +138,6 @@ export default {
   },
   calendar: {
     title: 'My records',
-    previous: 'Previous month',
-    next: 'Next month',
     totals: 'Total for {{monthStart, month}}',
     futureDay: 'Your record appears here once you check in.',
     noRecords: 'No record on this day. If you worked, ask the owner to add it.',

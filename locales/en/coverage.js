@@ -77,8 +77,6 @@ export default {
     edit: 'Edit shift time',
     start: 'Start',
     end: 'End',
-    break: 'Break',
-    minuteUnit: 'min',
     breakHint: 'Leave it empty for the break that the law requires.',
     breakDetail: '{{breakMin}} min break',
     noBreak: 'No break',

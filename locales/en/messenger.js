@@ -21,8 +21,6 @@ export default {
   people: {
     newChat: 'New chat',
     members: 'Members',
-    store: 'Store',
-    search: 'Search by name',
     emptyTitle: 'Nobody to chat with yet',
     emptyBody: 'People appear here once they work at the same store as you.',
     noMatchTitle: 'Nobody by that name',

@@ -6,7 +6,6 @@ export default {
   mixedPeriodsCaption: 'Each store has its own payday',
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
-  store: 'Store',
   allStores: 'All stores',
   byStore: 'By store',
   storeDetail: '{{from, monthDay}} – {{to, monthDay}} · payday {{payDate, monthDay}}',

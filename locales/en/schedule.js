@@ -1,7 +1,5 @@
 export default {
-  store: 'Store',
   openRow: 'Open shifts',
-  searchName: 'Search by name',
   noNameMatch: 'Nobody has that name.',
   morePeople: 'Search to find the other {{hiddenCount}}.',
   choosePerson: 'Choose a person',
@@ -20,9 +18,6 @@ export default {
     showPrevious: 'Previous week',
     showNext: 'Following week',
     choose: 'Choose a week',
-    dayLabel: '{{date, weekday}}, {{date, shortMonth}} {{dayOfMonth}}',
-    showEarlierMonth: 'Previous month',
-    showLaterMonth: 'Next month',
   },
   grid: {
     free: 'add shift',

@@ -3,7 +3,6 @@ export default {
   filter: 'Employment status',
   current: 'Current ({{staffCount}})',
   former: 'Former',
-  search: 'Search by name',
   hourlyWage: 'Hourly wage',
   wageUnit: 'won',
   wagePerHour: '{{wage, won}} an hour',

@@ -63,12 +63,10 @@ export default {
   },
   fields: {
     worker: '직원',
-    findWorker: '이름으로 검색',
     date: '출근한 날짜',
     checkIn: '출근',
     checkOut: '퇴근',
     breakMin: '휴게 시간',
-    minuteUnit: '분',
     breakHint: '비워 두면 근무표의 휴게 시간을 써요.',
     reason: '사유',
     reasonHint: '직원에게 알려 주고 수정 이력에 남겨요.',
@@ -133,8 +131,6 @@ export default {
   },
   calendar: {
     title: '내 출퇴근 기록',
-    previous: '이전 달',
-    next: '다음 달',
     totals: '{{monthStart, month}} 합계',
     futureDay: '출근하면 여기에 기록이 보여요.',
     noRecords: '이날은 기록이 없어요. 근무했다면 사장님께 추가를 요청해 보세요.',

@@ -75,8 +75,6 @@ export default {
     edit: '시간대 수정',
     start: '시작',
     end: '종료',
-    break: '휴게 시간',
-    minuteUnit: '분',
     breakHint: '비워 두면 법정 휴게 시간으로 채워요.',
     breakDetail: '휴게 {{breakMin}}분',
     noBreak: '휴게 없음',

@@ -20,8 +20,6 @@ export default {
   people: {
     newChat: '새 채팅',
     members: '대화 상대',
-    store: '매장',
-    search: '이름으로 검색',
     emptyTitle: '아직 대화할 사람이 없어요',
     emptyBody: '같은 매장에서 일하는 사람이 여기에 보여요.',
     noMatchTitle: '검색 결과가 없어요',

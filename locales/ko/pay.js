@@ -6,7 +6,6 @@ export default {
   mixedPeriodsCaption: '매장마다 급여일이 달라요',
   previousPeriod: '이전 기간',
   nextPeriod: '다음 기간',
-  store: '매장',
   allStores: '전체 매장',
   byStore: '매장별 급여',
   storeDetail: '{{from, monthDay}} ~ {{to, monthDay}} · {{payDate, monthDay}} 지급',

@@ -1,7 +1,5 @@
 export default {
-  store: '매장',
   openRow: '빈 근무',
-  searchName: '이름으로 검색',
   noNameMatch: '그런 이름의 직원이 없어요.',
   morePeople: '나머지 {{hiddenCount}}명은 이름으로 검색해 주세요.',
   choosePerson: '직원 선택',
@@ -19,9 +17,6 @@ export default {
     showPrevious: '이전 주 보기',
     showNext: '다음 주 보기',
     choose: '주 선택',
-    dayLabel: '{{date, shortMonth}} {{dayOfMonth}} ({{date, weekday}})',
-    showEarlierMonth: '이전 달',
-    showLaterMonth: '다음 달',
   },
   grid: {
     free: '근무 추가',

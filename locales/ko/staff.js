@@ -3,7 +3,6 @@ export default {
   filter: '재직 상태',
   current: '재직 {{staffCount}}명',
   former: '퇴사',
-  search: '이름으로 검색',
   hourlyWage: '시급',
   wageUnit: '원',
   wagePerHour: '시급 {{wage, won}}',

@@ -141,7 +141,7 @@ test('the calendar opens the tapped week in any time zone', async ({ api, openAp
   const page = await openApp(owner, { ...PLANNER, timezoneId: 'America/Los_Angeles' });
   await tapButton(page, 'Choose a week');
   await tapButton(page, 'Next month');
-  await tapButton(page, 'Mon, Apr 12');
+  await page.getByRole('checkbox', { name: 'Mon, Apr 12' }).click();
   await expect(findText(page, 'Apr 12 – Apr 18')).toBeVisible();
 });
 

@@ -1,9 +1,10 @@
 import { modelName, osName } from 'expo-device';
+import { joinDetails } from '../utils/joinDetails';
 import { http } from './http';
 
 /** Labels the session in the list of signed-in devices. */
 export function getDeviceName() {
-  return [modelName, osName].filter(Boolean).join(' · ').slice(0, 100);
+  return joinDetails([modelName, osName]).slice(0, 100);
 }
 
 export function requestSignInCode(email) {

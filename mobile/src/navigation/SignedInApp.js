@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { reportUnexpectedError } from '../api/errors';
 import { useEditProfile, useMeQuery } from '../api/users';
 import { AuthPage } from '../components/auth/AuthPage';
-import { QueryFallback } from '../components/ui/QueryView';
+import { QueryFallback } from '../components/ui';
 import { WelcomeScreen } from '../screens/common/WelcomeScreen';
 import { StoreDisplayScreen } from '../screens/owner/StoreDisplayScreen';
 import { CheckQueueProvider } from '../store/CheckQueueProvider';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCheckQueue } from '../../store/CheckQueueProvider';
 import { useSession } from '../../store/SessionProvider';
-import { Notice } from '../ui';
-import { ConfirmButton } from './ConfirmButton';
+import { ConfirmButton, Notice } from '../ui';
 
 export function SignOutButton() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { isAbsence } from '@dangbeon/rules/attendance.js';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Text } from '../ui';
-import { MonthCalendar } from './MonthCalendar';
+import { Card, Icon, MonthCalendar, Row, Text } from '../ui';
 
 /** A day gets the last mark that applies to one of its records. */
 const MARKS = [
@@ -37,7 +36,7 @@ export function RecordCalendar({ records, monthStart, date, onChange }) {
     <Card>
       <MonthCalendar
         monthStart={monthStart}
-        selectedDate={date}
+        selectedDates={[date]}
         getMark={getMark}
         onMonthChange={onChange}
         onSelect={onChange}

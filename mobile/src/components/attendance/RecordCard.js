@@ -1,10 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
 import { Avatar, Card, IconSquare, ListRow, Text } from '../ui';
 import { RecordPills } from './AttendancePills';
-import { formatRecordTimes, formatWorkerName, joinDetails } from './recordText';
+import { formatRecordTimes, formatWorkerName } from './recordText';
 
 function formatDetail(t, record) {
   if (record.checkIn !== null || record.shiftId === null) return formatRecordTimes(t, record);

@@ -2,7 +2,8 @@ import { recordFormInput } from '@dangbeon/rules/inputs/attendance.js';
 import { countSpanMinutes, getShiftSpan } from '@dangbeon/rules/spans.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipSelect, DateInput, Field, Notice, NumberInput, Row, TimeInput } from '../ui';
+import { BreakField } from '../schedule/BreakField';
+import { ChipSelect, DateInput, Field, Notice, Row, TimeInput } from '../ui';
 
 const SUGGESTED_REASONS = ['forgotCheckIn', 'forgotCheckOut', 'differentBreak'];
 
@@ -57,15 +58,7 @@ export function RecordFields({ form, breakHint, isClosed }) {
         />
       </Row>
       <DurationPreview form={form} isClosed={isClosed} />
-      <Field
-        form={form}
-        name="breakMin"
-        label={t('attendance.fields.breakMin')}
-        hint={breakHint}
-        input={NumberInput}
-        icon="cafe-outline"
-        unit={t('attendance.fields.minuteUnit')}
-      />
+      <BreakField form={form} hint={breakHint} />
       <ReasonField form={form} />
       <ReasonSuggestions form={form} />
     </>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
+import { METHOD_ICONS } from '../checks/methodIcons';
 import { Card, Inset, ListRow, Row, RowGroup, Section, Text } from '../ui';
-import { formatRecordTimes, joinDetails } from './recordText';
+import { formatRecordTimes } from './recordText';
 
 const EDIT_ICONS = {
   edit: 'pencil',
@@ -10,7 +12,6 @@ const EDIT_ICONS = {
   review: 'checkmark-done',
   correction: 'swap-horizontal',
 };
-const METHOD_ICONS = { gps: 'location', wifi: 'wifi', qr: 'qr-code' };
 
 function TimesRow({ label, color, ...times }) {
   const { t } = useTranslation();

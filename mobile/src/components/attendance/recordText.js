@@ -1,14 +1,11 @@
 import { countDaysBetween, toKoreanDate, toKoreanTime } from '@dangbeon/rules/time.js';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** Shown for a figure that is unknown, where 0 would be a false statement. */
 export const EMPTY_FIGURE = '–';
 
 export function formatWorkerName(t, { name }) {
   return name ?? t('attendance.formerWorker');
-}
-
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** Formats the ISO instant `to` as a time, marked if it is on a later date than `from`. */

@@ -1,5 +1,4 @@
-import { Page, Scroll } from '../ui';
-import { hasUsableData, QueryFallback } from '../ui/QueryView';
+import { hasUsableData, Page, QueryFallback, Scroll } from '../ui';
 
 /**
  * What the calculator screen shows around any of its forms.

@@ -1,6 +1,7 @@
 import { CALCULATION_KINDS } from '@dangbeon/rules/calculators/index.js';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { StoreSelect } from '../stores/StoreSelect';
 import { ChipSelect, Segments } from '../ui';
 import { useConfirmedChange } from './useConfirmedChange';
 
@@ -50,16 +51,6 @@ export function ScopeSelect({ value, onChange }) {
   );
 }
 
-export function OwnedStoreSelect({ stores, value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <ConfirmedSelect
-      input={ChipSelect}
-      scrolls
-      label={t('calculators.store')}
-      options={stores.map(({ id, name }) => ({ value: id, label: name }))}
-      value={value}
-      onChange={onChange}
-    />
-  );
+export function OwnedStoreSelect(props) {
+  return <ConfirmedSelect input={StoreSelect} {...props} />;
 }

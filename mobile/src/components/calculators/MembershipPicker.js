@@ -1,11 +1,10 @@
-import { normalizeText } from '@dangbeon/rules/typedInput.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FieldFrame, Input, ListRow, RowGroup, Sheet } from '../ui';
+import { filterByName } from '../../utils/filterByName';
+import { Button, FieldFrame, ListRow, NameSearch, RowGroup, Sheet } from '../ui';
 import { useConfirmedChange } from './useConfirmedChange';
 
 const PAGE_SIZE = 20;
-const MIN_SEARCHABLE_COUNT = 8;
 
 /** @typedef {{ id: string, name: string, startDate: string, endDate: string | null }} MembershipOption */
 
@@ -33,8 +32,7 @@ function MembershipSheet({ memberships, value, onLoadMore, onSelect, onClose }) 
   const { requestChange, discardSheet } = useConfirmedChange(value, onSelect);
   const [searchText, setSearchText] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const searchTerm = normalizeText(searchText).toLowerCase();
-  const matches = memberships.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+  const matches = filterByName(memberships, searchText);
   const hasHiddenMatches = matches.length > visibleCount;
 
   async function showMore() {
@@ -44,15 +42,7 @@ function MembershipSheet({ memberships, value, onLoadMore, onSelect, onClose }) 
 
   return (
     <Sheet title={t('calculators.source.label')} onClose={onClose}>
-      {memberships.length >= MIN_SEARCHABLE_COUNT && (
-        <Input
-          icon="search"
-          label={t('calculators.source.search')}
-          placeholder={t('calculators.source.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      )}
+      <NameSearch personCount={memberships.length} value={searchText} onChange={setSearchText} />
       <RowGroup>
         <MembershipRow membership={null} onPress={() => requestChange(null)} />
         {matches.slice(0, visibleCount).map((membership) => (

@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
 import { FormulaRow } from '../pay/FormulaRow';
 import { Card } from '../ui';
@@ -19,7 +20,7 @@ export function SavedRunCard({ run }) {
     describeRunSubject(t, run),
     run.incompleteCount > 0 &&
       t('calculators.staff.incompleteCount', { count: run.incompleteCount }),
-    [formats.dateTime(run.at), run.storeName].filter(Boolean).join(' · '),
+    joinDetails([formats.dateTime(run.at), run.storeName]),
   ];
   return (
     <Card>

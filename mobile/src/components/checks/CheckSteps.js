@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useColors } from '../../constants/theme';
 import { Column, Icon, ListRow } from '../ui';
+import { METHOD_ICONS } from './methodIcons';
 
-const METHOD_ICONS = { gps: 'location', wifi: 'wifi', qr: 'qr-code' };
 const STATUS_TONES = { waiting: 'neutral', running: 'action', passed: 'good', failed: 'bad' };
 
 function StepIndicator({ status }) {

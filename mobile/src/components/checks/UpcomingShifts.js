@@ -3,6 +3,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
+import { formatShiftTimes } from '../schedule/useShiftText';
 import { ListRow, Pill, RowGroup, Section, Text } from '../ui';
 
 const LISTED_SHIFT_COUNT = 5;
@@ -21,7 +22,7 @@ export function UpcomingShifts({ shifts }) {
             key={shift.id}
             icon="calendar"
             title={formats.day(shift.date)}
-            detail={`${shift.start}–${shift.end} · ${shift.storeName}`}
+            detail={`${formatShiftTimes(shift)} · ${shift.storeName}`}
             trailing={<Pill label={formats.duration(countWorkedMinutes(shift, shift.breakMin))} />}
             onPress={() => linkTo(`/schedule?weekStart=${shift.weekStart}`)}
           />

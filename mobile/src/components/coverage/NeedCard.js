@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
+import { formatShiftTimes } from '../schedule/useShiftText';
 import { Card, Column, Icon, ListRow, Row, Text } from '../ui';
 import { useCoverageText } from './useCoverageText';
 
@@ -11,7 +12,7 @@ export function NeedCard({ need, onPress }) {
     <Card onPress={onPress}>
       <ListRow
         icon={need.end < need.start ? 'moon' : 'time'}
-        title={`${need.start}–${need.end}`}
+        title={formatShiftTimes(need)}
         detail={t(`coverage.needs.${need.breakMin > 0 ? 'breakDetail' : 'noBreak'}`, need)}
         trailing={<Icon name="chevron-forward" size={16} color="secondary" />}
       />

@@ -3,7 +3,8 @@ import { defineNeedFormInput } from '@dangbeon/rules/inputs/coverage.js';
 import { DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useSaveNeeds } from '../../api/coverage';
-import { Button, Field, FormSheet, NumberInput, Row, TimeInput, useSchemaForm } from '../ui';
+import { BreakField } from '../schedule/BreakField';
+import { Button, Field, FormSheet, Row, TimeInput, useSchemaForm } from '../ui';
 import { HeadcountInput } from './HeadcountInput';
 
 const NEW_NEED = { start: '', end: '', breakMin: '', headcounts: Array(DAYS_PER_WEEK).fill(1) };
@@ -35,15 +36,7 @@ export function NeedSheet({ storeId, needs, need, onClose }) {
         <Field grow form={form} name="start" label={t('coverage.needs.start')} input={TimeInput} />
         <Field grow form={form} name="end" label={t('coverage.needs.end')} input={TimeInput} />
       </Row>
-      <Field
-        form={form}
-        name="breakMin"
-        input={NumberInput}
-        icon="cafe-outline"
-        label={t('coverage.needs.break')}
-        unit={t('coverage.needs.minuteUnit')}
-        hint={t('coverage.needs.breakHint')}
-      />
+      <BreakField form={form} hint={t('coverage.needs.breakHint')} />
       <Field
         form={form}
         name="headcounts"

@@ -1,31 +1,22 @@
 import { countPlaces, sumNeedMinutes } from '@dangbeon/rules/coverage/needs.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveNeeds } from '../../api/coverage';
 import { useFormats } from '../../utils/useFormats';
-import { Button, Column, ConfirmSheet, Hero, HeroFigures, Text } from '../ui';
+import { Column, ConfirmButton, Hero, HeroFigures, Text } from '../ui';
 
 function ResetNeedsButton({ storeId }) {
   const { t } = useTranslation();
   const saveNeeds = useSaveNeeds(storeId);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        variant="glass"
-        label={t('coverage.needs.reset')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('coverage.needs.resetTitle')}
-          message={t('coverage.needs.resetBody')}
-          confirmLabel={t('common.confirm')}
-          onConfirm={() => saveNeeds([])}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="glass"
+      label={t('coverage.needs.reset')}
+      isDestructive={false}
+      title={t('coverage.needs.resetTitle')}
+      message={t('coverage.needs.resetBody')}
+      confirmLabel={t('common.confirm')}
+      onConfirm={() => saveNeeds([])}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaimShift, useOpenShifts } from '../../api/coverage';
 import { useFormats } from '../../utils/useFormats';
+import { formatShiftTimes } from '../schedule/useShiftText';
 import {
   Button,
   Column,
@@ -33,7 +34,7 @@ function OpenShiftDetails({ shift }) {
       <Text variant="pill" color="action">
         {formats.day(hours.date)}
       </Text>
-      <Text variant="header">{`${hours.start}–${hours.end}`}</Text>
+      <Text variant="header">{formatShiftTimes(hours)}</Text>
       <Text variant="caption" color="neutral">
         {t('coverage.open.paidTime', { storeName, minutes: sumShiftMinutes([hours]) })}
       </Text>

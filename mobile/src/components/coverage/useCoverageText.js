@@ -3,6 +3,7 @@ import { REFERENCE_WEEK_START } from '@dangbeon/rules/coverage/needs.js';
 import { addDays } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
+import { formatShiftTimes } from '../schedule/useShiftText';
 
 /** Formatters of weekdays, available hours and lists of names in the current language. */
 export function useCoverageText() {
@@ -15,9 +16,7 @@ export function useCoverageText() {
     formatDayHours(hourMask, weekdayIndex) {
       const availability = getDayAvailability(hourMask, weekdayIndex);
       if (availability !== 'partial') return t(`coverage.availability.${availability}`);
-      return listAvailableRanges(hourMask, weekdayIndex)
-        .map(({ start, end }) => `${start}–${end}`)
-        .join(', ');
+      return listAvailableRanges(hourMask, weekdayIndex).map(formatShiftTimes).join(', ');
     },
     /** `names` are the first few of `totalCount` people. */
     formatNames(names, totalCount) {

@@ -1,7 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBoard } from '../../api/attendance';
-import { EMPTY_FIGURE, joinDetails } from '../attendance/recordText';
+import { joinDetails } from '../../utils/joinDetails';
+import { EMPTY_FIGURE } from '../attendance/recordText';
 import { useCategoryLabel } from '../stores/useCategoryLabel';
 import { Card, Column, Icon, Inset, ListRow, Pill, Row, Text } from '../ui';
 

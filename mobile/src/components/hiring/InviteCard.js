@@ -1,12 +1,11 @@
 import { formatInviteCode } from '@dangbeon/rules/invites.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 import { useRevokeInvite } from '../../api/hiring';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { canShareText, shareText } from '../../device/textSharing';
-import { Button, Card, Column, ConfirmSheet, Row, Text } from '../ui';
+import { Button, Card, Column, ConfirmButton, Row, Text } from '../ui';
 import { useCopyText } from './useCopyText';
 
 const QR_SIZE = 200;
@@ -15,7 +14,6 @@ export function InviteCard({ invite, storeName }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const revokeInvite = useRevokeInvite(invite);
-  const [isRevoking, setIsRevoking] = useState(false);
   const { url, expiresAt } = invite;
   const code = formatInviteCode(invite.code);
 
@@ -46,11 +44,12 @@ export function InviteCard({ invite, storeName }) {
         />
       )}
       <Row>
-        <Button
+        <ConfirmButton
           grow
-          variant="dangerTinted"
           label={t('hiring.invites.revoke')}
-          onPress={() => setIsRevoking(true)}
+          title={t('hiring.invites.revokeTitle')}
+          message={t('hiring.invites.revokeBody')}
+          onConfirm={revokeInvite}
         />
         <Button
           grow
@@ -59,16 +58,6 @@ export function InviteCard({ invite, storeName }) {
           onPress={() => copyText(url)}
         />
       </Row>
-      {isRevoking && (
-        <ConfirmSheet
-          isDestructive
-          title={t('hiring.invites.revokeTitle')}
-          message={t('hiring.invites.revokeBody')}
-          confirmLabel={t('hiring.invites.revoke')}
-          onConfirm={revokeInvite}
-          onClose={() => setIsRevoking(false)}
-        />
-      )}
     </Card>
   );
 }

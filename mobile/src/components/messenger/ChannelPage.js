@@ -3,8 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useChannel, useThread } from '../../api/messenger';
 import { useCloseInquiry } from '../../api/support';
 import { useUnsentMessages } from '../../store/useOutbox';
-import { Button, IconButton, Notice, Page, QueryView, Scroll, StateMessage, useToast } from '../ui';
-import { hasUsableData } from '../ui/QueryView';
+import {
+  Button,
+  hasUsableData,
+  IconButton,
+  Notice,
+  Page,
+  QueryView,
+  Scroll,
+  StateMessage,
+  useToast,
+} from '../ui';
 import { Composer } from './Composer';
 import { getChannelTitle } from './names';
 import { Thread } from './Thread';

@@ -1,9 +1,9 @@
-import { normalizeText } from '@dangbeon/rules/typedInput.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChannelMembers } from '../../api/messenger';
 import { useMe } from '../../api/users';
-import { Input, PersonRow, QueryList, RowGroup, StateMessage } from '../ui';
+import { filterByName } from '../../utils/filterByName';
+import { NameSearch, PersonRow, QueryList, RowGroup, StateMessage } from '../ui';
 
 /** The other people of a store, searchable by name. `header` is shown above the search field. */
 export function ContactList({ storeId, header, onSelect }) {
@@ -12,11 +12,10 @@ export function ContactList({ storeId, header, onSelect }) {
   // A team channel has its store's id.
   const members = useChannelMembers(storeId);
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeText(searchText).toLowerCase();
-  const contacts = members.data?.items.filter(
-    ({ id, name }) => id !== me.id && name.toLowerCase().includes(searchTerm),
+  const contacts = filterByName(members.data?.items ?? [], searchText).filter(
+    ({ id }) => id !== me.id,
   );
-  const emptyKey = searchTerm ? 'noMatch' : 'empty';
+  const emptyKey = searchText.trim() ? 'noMatch' : 'empty';
 
   return (
     <QueryList
@@ -25,14 +24,7 @@ export function ContactList({ storeId, header, onSelect }) {
       header={
         <>
           {header}
-          <Input
-            icon="search"
-            label={t('messenger.people.search')}
-            placeholder={t('messenger.people.search')}
-            autoCorrect={false}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <NameSearch value={searchText} onChange={setSearchText} />
         </>
       }
       renderItem={({ id, name, role, photoUrl }) => (

@@ -2,6 +2,7 @@ import { getHolidayKey } from '@dangbeon/rules/holidays.js';
 import { countLineMinutes } from '@dangbeon/rules/pay/lines.js';
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
 import { Notice, Pill, Row, RowGroup, Sheet, Text } from '../ui';
 import { AllowanceWeeks } from './AllowanceWeeks';
@@ -10,14 +11,12 @@ import { LineRow } from './PayRows';
 
 function describeEntry(t, entry, showsWage) {
   const holidayKey = getHolidayKey(entry.date);
-  return [
+  return joinDetails([
     t('pay.entries.times', entry),
     entry.breakMin > 0 && t('pay.entries.break', { minutes: entry.breakMin }),
     showsWage && t('pay.entries.wage', entry),
     holidayKey && t(`pay.holidays.${holidayKey}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function EntryRow({ lineKey, entry, showsWage, onOpenRecord }) {

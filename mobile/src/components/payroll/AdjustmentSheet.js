@@ -1,22 +1,12 @@
 import { adjustmentInput } from '@dangbeon/rules/inputs/payroll.js';
 import { ADJUSTMENT_KINDS, isEarning } from '@dangbeon/rules/payroll.js';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRemoveAdjustment, useSaveAdjustment } from '../../api/payroll';
-import {
-  Button,
-  ChipSelect,
-  ConfirmSheet,
-  Field,
-  FormSheet,
-  NumberInput,
-  useSchemaForm,
-} from '../ui';
+import { ChipSelect, ConfirmButton, Field, FormSheet, NumberInput, useSchemaForm } from '../ui';
 
 function RemoveAdjustmentButton({ storeId, adjustmentId, onRemoved }) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const removeAdjustment = useRemoveAdjustment(storeId, adjustmentId);
 
   async function confirmRemoval() {
@@ -25,24 +15,13 @@ function RemoveAdjustmentButton({ storeId, adjustmentId, onRemoved }) {
   }
 
   return (
-    <>
-      <Button
-        variant="dangerTinted"
-        icon="trash-outline"
-        label={t('common.remove')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('payroll.adjustment.removeTitle')}
-          message={t('payroll.adjustment.removeBody')}
-          confirmLabel={t('common.remove')}
-          onConfirm={confirmRemoval}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      icon="trash-outline"
+      label={t('common.remove')}
+      title={t('payroll.adjustment.removeTitle')}
+      message={t('payroll.adjustment.removeBody')}
+      onConfirm={confirmRemoval}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
 import { ListRow, Notice, Pill, RowGroup, Section } from '../ui';
 
@@ -18,7 +19,7 @@ function UnpaidRecordRow({ record, isOwner }) {
   return (
     <ListRow
       title={isOwner ? record.name : day}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       trailing={<Pill tone="warning" label={label} />}
       onPress={() => linkTo(`/records/${record.id}`)}
     />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePlaces } from '../../api/places';
+import { joinDetails } from '../../utils/joinDetails';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { ListRow, Notice, QueryView, RowGroup } from '../ui';
 
@@ -30,7 +31,7 @@ function PlaceRow({ place, onSelect }) {
     <ListRow
       icon={ICON_BY_KIND[place.kind] ?? 'location-outline'}
       title={place.label}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       onPress={selectPlace}
     />
   );

@@ -13,8 +13,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDayRecords } from '../../api/attendance';
 import { useNow } from '../../utils/useNow';
+import { BreakField } from '../schedule/BreakField';
 import { formatShiftTimes } from '../schedule/useShiftText';
-import { Field, NumberInput, Row, TimeInput, useSchemaForm } from '../ui';
+import { Field, Row, TimeInput, useSchemaForm } from '../ui';
 import { AllowanceChanges, AllowancePreview } from './AllowanceChanges';
 import { DayRequestPage } from './DayRequestPage';
 import { OptionList } from './OptionList';
@@ -138,14 +139,7 @@ export function CorrectionForm({ prefill, stores }) {
         />
         <CheckOutField form={form} subject={subject ?? UNRECORDED_SUBJECT} />
       </Row>
-      <Field
-        form={form}
-        name="breakMin"
-        label={t('schedule.sheet.break')}
-        input={NumberInput}
-        icon="cafe-outline"
-        unit={t('schedule.sheet.minuteUnit')}
-      />
+      <BreakField form={form} />
       <ReasonField form={form} suggestions={['forgot', 'checkFailed', 'stayedLonger']} />
       {subject?.shift && (
         <AllowancePreview type="correction" storeId={day.storeId} shiftId={subject.shift.id} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
-import { StoreSelect } from '../schedule/StoreSelect';
+import { StoreSelect } from '../stores/StoreSelect';
 import { DateInput, Field, FormPage } from '../ui';
 import { useFormDay } from './useFormDay';
 
@@ -20,7 +20,7 @@ export function DayRequestPage({ form, type, stores, children }) {
         <Field
           form={form}
           name="storeId"
-          label={t('schedule.store')}
+          label={t('common.store')}
           input={StoreSelect}
           stores={stores}
         />

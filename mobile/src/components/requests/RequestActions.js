@@ -1,30 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseRequest, useConfirmRequest } from '../../api/requests';
 import { useMe } from '../../api/users';
-import { Button, ConfirmSheet, Row, useToast } from '../ui';
+import { Button, ConfirmButton, Row, useToast } from '../ui';
 
 /** @param {{ action: 'decline' | 'cancel' }} props */
 function CloseButton({ request, action }) {
   const { t } = useTranslation();
   const closeRequest = useCloseRequest(request, action);
-  const [isConfirming, setIsConfirming] = useState(false);
   const label = t(`requests.${action}.action`);
   return (
-    <>
-      <Button grow variant="dangerTinted" label={label} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t(`requests.${action}.title`)}
-          message={t(`requests.${action}.body`)}
-          confirmLabel={label}
-          cancelLabel={t('common.back')}
-          onConfirm={closeRequest}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      grow
+      label={label}
+      title={t(`requests.${action}.title`)}
+      message={t(`requests.${action}.body`)}
+      cancelLabel={t('common.back')}
+      onConfirm={closeRequest}
+    />
   );
 }
 

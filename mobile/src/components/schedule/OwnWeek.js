@@ -1,16 +1,17 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
-import { Suspense, useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRequests } from '../../api/requests';
 import { useOwnShifts } from '../../api/schedule';
+import { SIZE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { Column, Pill, QueryView, Row, Scroll, StateMessage, Text } from '../ui';
-import { WEEK_STRIP_HEIGHT } from './calendarSettings';
-import { WeekStrip } from './lazyCalendars';
 import { OwnDaySheet } from './OwnDaySheet';
 import { OwnShiftCard } from './OwnShiftCard';
+
+const WeekStrip = lazy(() => import('./WeekStrip'));
 
 function OwnShiftList({ shifts, onSelectDate }) {
   const { t } = useTranslation();
@@ -55,7 +56,7 @@ export function OwnWeek({ weekStart, onChangeWeek, header, footer }) {
   return (
     <Scroll>
       {header}
-      <Suspense fallback={<View style={{ height: WEEK_STRIP_HEIGHT }} />}>
+      <Suspense fallback={<View style={{ height: SIZE.weekStrip }} />}>
         <WeekStrip
           weekStart={weekStart}
           shifts={shifts}

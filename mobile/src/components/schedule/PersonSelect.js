@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, PersonRow, Sheet, Text } from '../ui';
-import { filterByName, NameSearch } from './NameSearch';
+import { filterByName } from '../../utils/filterByName';
+import { Card, ListRow, NameSearch, PersonRow, Sheet, Text } from '../ui';
 
 const MAX_LISTED_PEOPLE = 30;
 

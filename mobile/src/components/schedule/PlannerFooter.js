@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePublishWeek } from '../../api/schedule';
+import { joinDetails } from '../../utils/joinDetails';
 import { useFormats } from '../../utils/useFormats';
 import { Button, ConfirmSheet, Icon, Pill, Row, Text, Touchable, useToast } from '../ui';
 import { CostSheet } from './CostSheet';
@@ -62,7 +63,7 @@ export function PlannerFooter({ week, rows }) {
     <Row>
       <Touchable onPress={() => setIsCostOpen(true)} style={styles.cost}>
         <Text variant="caption" color="secondary">
-          {caption.filter(Boolean).join(' · ')}
+          {joinDetails(caption)}
         </Text>
         <Row gap="xs">
           <Text variant="header">{formats.won(week.cost.total)}</Text>

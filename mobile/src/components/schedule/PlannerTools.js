@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopyPreviousWeek, useDiscardDrafts } from '../../api/schedule';
-import { Button, ConfirmSheet, useToast } from '../ui';
+import { Button, ConfirmButton, useToast } from '../ui';
 
 export function CopyWeekButton({ storeId, weekStart, onSkipped }) {
   const { t } = useTranslation();
@@ -31,25 +30,15 @@ export function CopyWeekButton({ storeId, weekStart, onSkipped }) {
 export function DiscardDraftsButton({ storeId, weekStart, draftCount }) {
   const { t } = useTranslation();
   const discardDrafts = useDiscardDrafts(storeId, weekStart);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        variant="plain"
-        icon="trash-outline"
-        label={t('schedule.discard.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('schedule.discard.title', { count: draftCount })}
-          message={t('schedule.discard.body')}
-          confirmLabel={t('common.delete')}
-          onConfirm={discardDrafts}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="plain"
+      icon="trash-outline"
+      label={t('schedule.discard.action')}
+      title={t('schedule.discard.title', { count: draftCount })}
+      message={t('schedule.discard.body')}
+      confirmLabel={t('common.delete')}
+      onConfirm={discardDrafts}
+    />
   );
 }

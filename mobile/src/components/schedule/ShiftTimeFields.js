@@ -2,7 +2,9 @@ import { shiftInput } from '@dangbeon/rules/inputs/schedule.js';
 import { suggestBreakMinutes, sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, Inset, NumberInput, Row, Text, TimeInput } from '../ui';
+import { joinDetails } from '../../utils/joinDetails';
+import { Button, Field, Inset, Row, Text, TimeInput } from '../ui';
+import { BreakField } from './BreakField';
 import { listLegalWarnings } from './plannerRows';
 import { WarningLines } from './WarningList';
 
@@ -24,7 +26,7 @@ function ShiftOutcome({ form, shift, repeatDates, row, editedShiftId, fivePlus }
   return (
     <Inset aria-live="polite">
       <Text variant="pill" color="neutral">
-        {summary.filter(Boolean).join(' · ')}
+        {joinDetails(summary)}
       </Text>
       <WarningLines warnings={warnings} />
       {warnings.some(({ code }) => code === 'shortBreak') && (
@@ -48,14 +50,7 @@ export function ShiftTimeFields({ form, week, row, editedShiftId }) {
         <Field grow form={form} name="start" label={t('schedule.sheet.start')} input={TimeInput} />
         <Field grow form={form} name="end" label={t('schedule.sheet.end')} input={TimeInput} />
       </Row>
-      <Field
-        form={form}
-        name="breakMin"
-        label={t('schedule.sheet.break')}
-        input={NumberInput}
-        icon="cafe-outline"
-        unit={t('schedule.sheet.minuteUnit')}
-      />
+      <BreakField form={form} />
       {shift && (
         <ShiftOutcome
           form={form}

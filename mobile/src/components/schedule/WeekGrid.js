@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Column, Icon, Pill, QueryList, Row, Text } from '../ui';
-import { hasUsableData, QueryFallback } from '../ui/QueryView';
+import { Column, hasUsableData, Icon, Pill, QueryFallback, QueryList, Row, Text } from '../ui';
 import { GridColumn, GridLine } from './GridLine';
 import { useShiftText } from './useShiftText';
 

@@ -3,17 +3,18 @@ import { getWeekStart, listWeekDates } from '@dangbeon/rules/time.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
-import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
+import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { CALENDAR_PROPS, WEEK_STRIP_HEIGHT } from './calendarSettings';
 import { useShiftText } from './useShiftText';
 
 /** The calendar reports a week as soon as half of it shows, before the swipe has settled. */
 const SWIPE_SETTLE_MS = 300;
+const FIRST_DAY_MONDAY = 1;
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 /** Only the days of the current page have a `marking`; the others are off screen. */
 function StripDay({ date, marking, onPress }) {
@@ -73,11 +74,12 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
   return (
     <CalendarProvider date={weekStart} onDateChanged={(date) => setVisibleDate(date)}>
       <WeekCalendar
-        {...CALENDAR_PROPS}
+        firstDay={FIRST_DAY_MONDAY}
+        theme={CALENDAR_THEME}
         hideDayNames
         allowShadow={false}
         calendarWidth={width}
-        calendarHeight={WEEK_STRIP_HEIGHT}
+        calendarHeight={SIZE.weekStrip}
         markedDates={Object.fromEntries(markings)}
         dayComponent={StripDay}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
@@ -87,7 +89,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
 }
 
 /** The seven days with the working ones filled. A swipe changes the week. */
-export function WeekStrip(props) {
+export default function WeekStrip(props) {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -101,7 +103,7 @@ export function WeekStrip(props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { height: WEEK_STRIP_HEIGHT, marginHorizontal: -SPACE.gutter },
+  strip: { height: SIZE.weekStrip, marginHorizontal: -SPACE.gutter },
   frame: {
     alignSelf: 'stretch',
     paddingHorizontal: SPACE.xxs,

@@ -1,13 +1,12 @@
 import { CHECK_METHODS, STORE_CATEGORIES } from '@dangbeon/rules/inputs/stores.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { METHOD_ICONS } from '../checks/methodIcons';
 import { WageField } from '../staff/TermFields';
 import { Card, ChipSelect, Field, NumberInput, Section, ToggleField } from '../ui';
 import { BssidListInput } from './BssidListInput';
 import { listCategoryOptions } from './categoryOptions';
 import { StoreLocationFields } from './StoreLocationFields';
-
-const ICON_BY_METHOD = { gps: 'navigate', wifi: 'wifi', qr: 'qr-code' };
 
 function ListingFields({ form }) {
   const { t } = useTranslation();
@@ -58,7 +57,7 @@ function CheckMethodFields({ form }) {
         hint={t('stores.form.methodsHint')}
         options={CHECK_METHODS.map((value) => ({
           value,
-          icon: ICON_BY_METHOD[value],
+          icon: METHOD_ICONS[value],
           label: t(`common.method.${value}`),
         }))}
       />

@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { NumberInput } from './Input';
 import { WheelPicker } from './WheelPicker';
 
-/** A typed value with the platform's picker beside it. `parse` tidies the text on blur. */
+/** A typed value with the platform's picker beside it. `parse` normalizes the text on blur. */
 function PickerInput({ mode, parse, instant, formatInstant, ...props }) {
   const { t } = useTranslation();
   const { label, value, onChange } = props;

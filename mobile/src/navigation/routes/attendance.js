@@ -1,7 +1,7 @@
 import { RecordScreen } from '../../screens/common/RecordScreen';
 import { FlaggedRecordsScreen } from '../../screens/owner/FlaggedRecordsScreen';
 import { StoreRecordsScreen } from '../../screens/owner/StoreRecordsScreen';
-import { MyRecordsScreen } from '../../screens/worker/MyRecordsScreen';
+import { OwnRecordsScreen } from '../../screens/worker/OwnRecordsScreen';
 
 export const routes = [
   {
@@ -16,6 +16,6 @@ export const routes = [
     component: FlaggedRecordsScreen,
     role: 'owner',
   },
-  { name: 'MyRecords', path: 'records', component: MyRecordsScreen, role: 'worker' },
+  { name: 'OwnRecords', path: 'records', component: OwnRecordsScreen, role: 'worker' },
   { name: 'Record', path: 'records/:attendanceId', component: RecordScreen },
 ];

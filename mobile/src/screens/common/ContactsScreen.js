@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../api/stores';
 import { ContactList } from '../../components/messenger/ContactList';
 import { NoChannels } from '../../components/messenger/NoChannels';
-import { ChipSelect, Page, QueryView } from '../../components/ui';
+import { StoreSelect } from '../../components/stores/StoreSelect';
+import { Page, QueryView } from '../../components/ui';
 
 export function ContactsScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -10,12 +11,10 @@ export function ContactsScreen({ route, navigation }) {
   const stores = storesQuery.data?.items ?? [];
   const store = stores.find(({ id }) => id === route.params?.storeId) ?? stores[0];
 
-  const storeSelect = stores.length > 1 && (
-    <ChipSelect
-      scrolls
-      label={t('messenger.people.store')}
-      options={stores.map(({ id, name }) => ({ value: id, label: name }))}
-      value={store.id}
+  const storeSelect = (
+    <StoreSelect
+      stores={stores}
+      value={store?.id}
       onChange={(storeId) => navigation.setParams({ storeId })}
     />
   );

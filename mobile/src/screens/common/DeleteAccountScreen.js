@@ -3,10 +3,9 @@ import { toKoreanDate } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useRequestDeletion } from '../../api/account';
 import { useMe } from '../../api/users';
-import { ConfirmButton } from '../../components/account/ConfirmButton';
 import { DeletionNotice } from '../../components/account/DeletionNotice';
 import { TopicRow } from '../../components/account/TopicRow';
-import { Notice, Page, RowGroup, Scroll } from '../../components/ui';
+import { ConfirmButton, Notice, Page, RowGroup, Scroll } from '../../components/ui';
 import { useNow } from '../../utils/useNow';
 
 export function DeleteAccountScreen() {

@@ -6,7 +6,7 @@ import { useStores } from '../../api/stores';
 import { useMe } from '../../api/users';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { RequestTypeList } from '../../components/requests/RequestTypeRow';
-import { StoreSelect } from '../../components/schedule/StoreSelect';
+import { StoreSelect } from '../../components/stores/StoreSelect';
 import { Button, Page, QueryList, Segments, Sheet, StateMessage } from '../../components/ui';
 
 const STATES = ['pending', 'closed'];

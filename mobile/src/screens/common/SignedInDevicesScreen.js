@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedInDevices, useSignOutOtherDevices } from '../../api/account';
-import { ConfirmButton } from '../../components/account/ConfirmButton';
 import { DeviceCard, SignOutDeviceSheet } from '../../components/account/DeviceCard';
-import { Page, QueryList, Text } from '../../components/ui';
+import { ConfirmButton, Page, QueryList, Text } from '../../components/ui';
 
 function isOtherPersonalDevice(session) {
   return !session.isCurrent && session.displayStoreName === null;

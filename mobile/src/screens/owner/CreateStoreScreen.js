@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRates } from '../../api/rates';
 import { useCreateStore } from '../../api/stores';
 import { StoreFields } from '../../components/stores/StoreFields';
-import { FormPage, useSchemaForm } from '../../components/ui';
-import { QueryPage } from '../../components/ui/QueryPage';
+import { FormPage, QueryPage, useSchemaForm } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 
 const NEW_STORE = {

@@ -5,8 +5,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditStore, useStore } from '../../api/stores';
 import { StoreFields } from '../../components/stores/StoreFields';
-import { Button, DateInput, Field, FormPage, Notice, useSchemaForm } from '../../components/ui';
-import { QueryPage } from '../../components/ui/QueryPage';
+import {
+  Button,
+  DateInput,
+  Field,
+  FormPage,
+  Notice,
+  QueryPage,
+  useSchemaForm,
+} from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 

@@ -14,11 +14,11 @@ import {
   IconButton,
   Page,
   Pill,
+  QueryPage,
   Row,
   Scroll,
   Text,
 } from '../../components/ui';
-import { QueryPage } from '../../components/ui/QueryPage';
 import { useToday } from '../../utils/useNow';
 
 function MemberHero({ membership }) {

@@ -8,9 +8,10 @@ import { useStores } from '../../api/stores';
 import { PlannerFooter } from '../../components/schedule/PlannerFooter';
 import { PlannerGrid } from '../../components/schedule/PlannerGrid';
 import { buildPlannerRows } from '../../components/schedule/plannerRows';
-import { StoreSelect } from '../../components/schedule/StoreSelect';
 import { useStoreParam, useWeekParam } from '../../components/schedule/useScheduleParams';
-import { WeekPickerButton, WeekStepper } from '../../components/schedule/WeekStepper';
+import { WeekPickerButton } from '../../components/schedule/WeekPickerButton';
+import { WeekStepper } from '../../components/schedule/WeekStepper';
+import { StoreSelect } from '../../components/stores/StoreSelect';
 import { Button, Page, QueryView, StateMessage } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 

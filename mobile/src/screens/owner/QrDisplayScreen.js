@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDisplay } from '../../api/displays';
 import { useStore } from '../../api/stores';
 import { DisplayList } from '../../components/display/DisplayList';
 import { RotatingQrCode } from '../../components/display/RotatingQrCode';
-import { Button, ConfirmSheet, Notice, Page, Scroll } from '../../components/ui';
+import { ConfirmButton, Notice, Page, Scroll } from '../../components/ui';
 import { useSession } from '../../store/SessionProvider';
 
 export function QrDisplayScreen({ route }) {
@@ -12,7 +11,6 @@ export function QrDisplayScreen({ route }) {
   const { storeId } = route.params;
   const store = useStore(storeId).data;
   const { credentials, replaceSession } = useSession();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function switchToDisplay() {
     const { token, storeName } = await createDisplay(storeId);
@@ -26,22 +24,18 @@ export function QrDisplayScreen({ route }) {
           <Notice tone="warning" message={t('checks.display.methodOff')} />
         )}
         <RotatingQrCode storeId={storeId} />
-        <Button
+        <ConfirmButton
+          variant="primary"
           icon="tablet-portrait-outline"
           label={t('checks.display.useThisDevice')}
-          onPress={() => setIsConfirming(true)}
-        />
-        <DisplayList storeId={storeId} />
-      </Scroll>
-      {isConfirming && (
-        <ConfirmSheet
+          isDestructive={false}
           title={t('checks.display.confirmTitle')}
           message={t('checks.display.confirmBody')}
           confirmLabel={t('checks.display.confirm')}
           onConfirm={switchToDisplay}
-          onClose={() => setIsConfirming(false)}
         />
-      )}
+        <DisplayList storeId={storeId} />
+      </Scroll>
     </Page>
   );
 }

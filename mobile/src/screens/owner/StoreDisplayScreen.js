@@ -1,12 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { revokeCurrentDisplay } from '../../api/displays';
 import { RotatingQrCode } from '../../components/display/RotatingQrCode';
-import { Button, ConfirmSheet, Text } from '../../components/ui';
+import { ConfirmButton, Text } from '../../components/ui';
 import { SPACE, useColors } from '../../constants/theme';
 import { useSession } from '../../store/SessionProvider';
 
@@ -15,7 +14,6 @@ export function StoreDisplayScreen({ store }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { clearSession } = useSession();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function stopDisplay() {
     await revokeCurrentDisplay(store.id);
@@ -34,23 +32,16 @@ export function StoreDisplayScreen({ store }) {
             {t('checks.display.instruction')}
           </Text>
           <RotatingQrCode storeId={store.id} />
-          <Button
+          <ConfirmButton
             variant="glass"
             label={t('checks.display.stop')}
-            onPress={() => setIsConfirming(true)}
+            title={t('checks.display.stop')}
+            message={t('checks.display.stopBody')}
+            confirmLabel={t('checks.display.stopConfirm')}
+            onConfirm={stopDisplay}
           />
         </ScrollView>
       </SafeAreaView>
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('checks.display.stop')}
-          message={t('checks.display.stopBody')}
-          confirmLabel={t('checks.display.stopConfirm')}
-          onConfirm={stopDisplay}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </LinearGradient>
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useDayRecords } from '../../api/attendance';
 import { useStore } from '../../api/stores';
 import { AddRecordSheet } from '../../components/attendance/AddRecordSheet';
-import { DateSheet } from '../../components/attendance/DateSheet';
 import { FlaggedNotice } from '../../components/attendance/FlaggedNotice';
 import { RecordCard } from '../../components/attendance/RecordCard';
 import { RecordTotals } from '../../components/attendance/RecordTotals';
 import { useDateParam } from '../../components/attendance/useDateParam';
 import {
   Button,
+  CalendarSheet,
   Column,
   IconButton,
   Page,
@@ -87,7 +87,15 @@ export function StoreRecordsScreen({ route }) {
           />
         }
       />
-      {sheetName === 'date' && <DateSheet date={date} onSelect={showDate} onClose={closeSheet} />}
+      {sheetName === 'date' && (
+        <CalendarSheet
+          title={t('attendance.records.chooseDate')}
+          selectedDates={[date]}
+          shortcuts={[{ label: t('common.today'), date: today }]}
+          onSelect={showDate}
+          onClose={closeSheet}
+        />
+      )}
       {sheetName === 'add' && (
         <AddRecordSheet
           storeId={storeId}

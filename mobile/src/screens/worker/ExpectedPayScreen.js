@@ -44,7 +44,7 @@ function PeriodPay({ pay: { stores, total }, selectedStore, onSelectStore }) {
     <>
       <ChipSelect
         scrolls
-        label={t('pay.store')}
+        label={t('common.store')}
         options={[
           { value: undefined, label: t('pay.allStores') },
           ...stores.map((store) => ({ value: store.storeId, label: store.storeName })),

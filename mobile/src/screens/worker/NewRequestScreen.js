@@ -5,8 +5,7 @@ import { LeaveForm } from '../../components/requests/LeaveForm';
 import { RequestTypeList } from '../../components/requests/RequestTypeRow';
 import { SwapForm } from '../../components/requests/SwapForm';
 import { useRequestPrefill } from '../../components/requests/useRequestPrefill';
-import { Button, Page, Scroll, StateMessage } from '../../components/ui';
-import { QueryFallback } from '../../components/ui/QueryView';
+import { Button, Page, QueryFallback, Scroll, StateMessage } from '../../components/ui';
 
 const FORM_BY_TYPE = { swap: SwapForm, correction: CorrectionForm, leave: LeaveForm };
 

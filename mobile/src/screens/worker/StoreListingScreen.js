@@ -13,11 +13,11 @@ import {
   HeroFigures,
   Notice,
   Page,
+  QueryPage,
   Scroll,
   Section,
   Text,
 } from '../../components/ui';
-import { QueryPage } from '../../components/ui/QueryPage';
 import { useFormats } from '../../utils/useFormats';
 
 const NEIGHBOURHOOD_RADIUS_M = 300;

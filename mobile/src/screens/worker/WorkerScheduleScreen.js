@@ -4,10 +4,11 @@ import { useWaitingRequestCount } from '../../api/requests';
 import { useStores } from '../../api/stores';
 import { OpenShiftList } from '../../components/coverage/OpenShiftList';
 import { OwnWeek } from '../../components/schedule/OwnWeek';
-import { StoreSelect } from '../../components/schedule/StoreSelect';
 import { TeamWeek } from '../../components/schedule/TeamWeek';
 import { useStoreParam, useWeekParam } from '../../components/schedule/useScheduleParams';
-import { WeekPickerButton, WeekStepper } from '../../components/schedule/WeekStepper';
+import { WeekPickerButton } from '../../components/schedule/WeekPickerButton';
+import { WeekStepper } from '../../components/schedule/WeekStepper';
+import { StoreSelect } from '../../components/stores/StoreSelect';
 import { Button, CountBadge, ListRow, Page, RowGroup, Segments } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 

@@ -9,7 +9,7 @@ export function StoreSelect({ stores, value, onChange, allowsAll }) {
   return (
     <ChipSelect
       scrolls
-      label={t('schedule.store')}
+      label={t('common.store')}
       options={allowsAll ? [{ value: undefined, label: t('common.all') }, ...options] : options}
       value={value}
       onChange={onChange}

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet } from '../ui';
+import { Button } from './Button';
+import { ConfirmSheet } from './Sheet';
 
-/** A button for a destructive action, which asks first. Other props go to the ConfirmSheet. */
-export function ConfirmButton({ label, icon, ...sheetProps }) {
+/** A button that asks first, by default as for a destructive action. Other props go to ConfirmSheet. */
+export function ConfirmButton({ label, icon, variant = 'dangerTinted', grow, ...sheetProps }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
-        variant="dangerTinted"
+        variant={variant}
+        grow={grow}
         icon={icon}
         label={label}
         onPress={() => setIsConfirming(true)}

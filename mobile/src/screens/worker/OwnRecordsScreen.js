@@ -26,7 +26,7 @@ function DayRecords({ date, records }) {
   );
 }
 
-export function MyRecordsScreen() {
+export function OwnRecordsScreen() {
   const { t } = useTranslation();
   const formats = useFormats();
   const [date, setDate] = useDateParam();

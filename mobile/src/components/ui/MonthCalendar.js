@@ -7,11 +7,14 @@ import {
 } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
-import { createThemedStyles } from '../../constants/theme';
+import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Column, Icon, Stepper, Text, Touchable } from '../ui';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Stepper } from './Stepper';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const MARK_SIZE = 14;
 
@@ -33,12 +36,12 @@ function listMonthWeeks(monthStart) {
   return weeks;
 }
 
-function DayCell({ date, mark, isSelected, isToday, onPress }) {
+function DayCell({ role, date, mark, isSelected, isToday, onPress }) {
   const styles = useStyles();
   const dayLabel = useFormats().day(date);
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       aria-label={mark ? `${dayLabel}, ${mark.label}` : dayLabel}
       onPress={onPress}
@@ -57,21 +60,26 @@ function DayCell({ date, mark, isSelected, isToday, onPress }) {
 }
 
 /** @param {{ getMark?: (date: string) => { icon: string, tone: string, label: string } | undefined }} props */
-export function MonthCalendar({ monthStart, selectedDate, getMark, onMonthChange, onSelect }) {
+export function MonthCalendar({ monthStart, selectedDates, getMark, onMonthChange, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const today = useToday();
+  const isRange = selectedDates.length > 1;
   return (
     <Column gap="sm">
       <Stepper
         title={formats.month(monthStart)}
-        previousLabel={t('attendance.calendar.previous')}
-        nextLabel={t('attendance.calendar.next')}
+        previousLabel={t('common.month.previous')}
+        nextLabel={t('common.month.next')}
         onPrevious={() => onMonthChange(addMonths(monthStart, -1))}
         onNext={() => onMonthChange(addMonths(monthStart, 1))}
       />
-      <View role="radiogroup" aria-label={formats.month(monthStart)} style={styles.grid}>
+      <View
+        role={isRange ? 'group' : 'radiogroup'}
+        aria-label={formats.month(monthStart)}
+        style={styles.grid}
+      >
         <View aria-hidden style={styles.week}>
           {listWeekDates(getWeekStart(monthStart)).map((date) => (
             <Text key={date} variant="micro" color="secondary" centered style={styles.cell}>
@@ -85,9 +93,10 @@ export function MonthCalendar({ monthStart, selectedDate, getMark, onMonthChange
               date ? (
                 <DayCell
                   key={date}
+                  role={isRange ? 'checkbox' : 'radio'}
                   date={date}
                   mark={getMark?.(date)}
-                  isSelected={date === selectedDate}
+                  isSelected={selectedDates.includes(date)}
                   isToday={date === today}
                   onPress={() => onSelect(date)}
                 />

@@ -1,0 +1,1 @@
+export const METHOD_ICONS = { gps: 'location', wifi: 'wifi', qr: 'qr-code' };
