@@ -123,9 +123,7 @@ beforeAll(() => {
 afterAll(() => apiProcess.stop());
 
 beforeEach(async () => {
-  workplace = await apiProcess.createWorkplace();
-  // The server's date with real timers. It keeps running, since the cache persister waits on it.
-  Date.now = () => workplace.now + Math.round(process.uptime() * 1000);
+  workplace = await apiProcess.createFixture('workplace');
   await storage.clear();
   await saveCredentials(storage, { token: workplace.worker.token, userId: workplace.worker.id });
   services = {

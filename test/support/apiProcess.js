@@ -1,14 +1,20 @@
 /**
  * Runs the in-memory API as a forked child process, for Jest, which cannot load the server's ES
- * modules. It answers each IPC message with a new workplace, and exits when the parent disconnects.
+ * modules. Each IPC message names a fixture to create. It exits when the parent disconnects.
  */
 import { startMemoryApi } from '../../dev/memoryApi.js';
+import { createRouteFixture } from './routes/fixture.js';
 import { createWorkplace, MONDAY_MORNING } from './scenario.js';
 
 const api = await startMemoryApi({ now: MONDAY_MORNING });
 
-process.on('message', async () => {
-  const { owner, store, worker } = await createWorkplace(api, { worker: { pushToken: null } });
-  process.send({ serverUrl: api.url, now: api.clock.now(), owner, store, worker });
+const FIXTURE_BUILDERS = {
+  workplace: () => createWorkplace(api, { worker: { pushToken: null } }),
+  populatedStore: () => createRouteFixture(api),
+};
+
+process.on('message', async (fixtureName) => {
+  const { owner, store, worker, ids } = await FIXTURE_BUILDERS[fixtureName]();
+  process.send({ serverUrl: api.url, now: api.clock.now(), owner, store, worker, ids });
 });
 process.once('disconnect', api.close);

@@ -33,13 +33,21 @@ function createUserClient(serverUrl, { id, token }) {
   return { id, token, requestJson };
 }
 
+/** The server's date with real timers. It keeps running, since the cache persister waits on it. */
+function startClockAt(instant) {
+  const startSeconds = process.uptime();
+  Date.now = () => instant + Math.round((process.uptime() - startSeconds) * 1000);
+}
+
 /** Starts the real server, on an in-memory database, in a child process. */
 export function startApiProcess() {
   const child = fork(require.resolve('../../../test/support/apiProcess.js'));
   return {
-    async createWorkplace() {
-      child.send('createWorkplace');
+    /** @param {'workplace' | 'populatedStore'} fixtureName */
+    async createFixture(fixtureName) {
+      child.send(fixtureName);
       const [{ owner, worker, ...workplace }] = await once(child, 'message');
+      startClockAt(workplace.now);
       return {
         ...workplace,
         owner: createUserClient(workplace.serverUrl, owner),
