@@ -15,7 +15,6 @@ export const SIZE = {
   field: 48,
   largeButton: 54,
   checkButton: 60,
-  weekStrip: 70,
   column: 520,
   wideColumn: 1100,
 };

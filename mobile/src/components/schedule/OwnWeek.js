@@ -1,17 +1,14 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRequests } from '../../api/requests';
 import { useOwnShifts } from '../../api/schedule';
-import { SIZE } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { Column, Pill, QueryView, Row, Scroll, StateMessage, Text } from '../ui';
 import { OwnDaySheet } from './OwnDaySheet';
 import { OwnShiftCard } from './OwnShiftCard';
-
-const WeekStrip = lazy(() => import('./WeekStrip'));
+import { WeekStrip } from './WeekStrip';
 
 function OwnShiftList({ shifts, onSelectDate }) {
   const { t } = useTranslation();
@@ -56,14 +53,12 @@ export function OwnWeek({ weekStart, onChangeWeek, header, footer }) {
   return (
     <Scroll>
       {header}
-      <Suspense fallback={<View style={{ height: SIZE.weekStrip }} />}>
-        <WeekStrip
-          weekStart={weekStart}
-          shifts={shifts}
-          onChangeWeek={onChangeWeek}
-          onSelectDate={setSelectedDate}
-        />
-      </Suspense>
+      <WeekStrip
+        weekStart={weekStart}
+        shifts={shifts}
+        onChangeWeek={onChangeWeek}
+        onSelectDate={setSelectedDate}
+      />
       <QueryView query={query}>
         {() => <OwnShiftList shifts={shifts} onSelectDate={setSelectedDate} />}
       </QueryView>

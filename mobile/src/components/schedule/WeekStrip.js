@@ -1,18 +1,18 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { getWeekStart, listWeekDates } from '@dangbeon/rules/time.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { Suspense, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
-import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Text, Touchable } from '../ui';
+import { CalendarProvider, WeekCalendar } from './lazyCalendars';
 import { useShiftText } from './useShiftText';
 
 /** The calendar reports a week as soon as half of it shows, before the swipe has settled. */
 const SWIPE_SETTLE_MS = 300;
+const STRIP_HEIGHT = 70;
 const FIRST_DAY_MONDAY = 1;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
@@ -79,7 +79,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
         hideDayNames
         allowShadow={false}
         calendarWidth={width}
-        calendarHeight={SIZE.weekStrip}
+        calendarHeight={STRIP_HEIGHT}
         markedDates={Object.fromEntries(markings)}
         dayComponent={StripDay}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
@@ -89,7 +89,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
 }
 
 /** The seven days with the working ones filled. A swipe changes the week. */
-export default function WeekStrip(props) {
+export function WeekStrip(props) {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -97,13 +97,15 @@ export default function WeekStrip(props) {
       style={useStyles().strip}
     >
       {/* The calendar builds its pages once, around its first date and for its first width. */}
-      {width > 0 && <WeekPager key={`${props.weekStart} ${width}`} width={width} {...props} />}
+      <Suspense>
+        {width > 0 && <WeekPager key={`${props.weekStart} ${width}`} width={width} {...props} />}
+      </Suspense>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { height: SIZE.weekStrip, marginHorizontal: -SPACE.gutter },
+  strip: { height: STRIP_HEIGHT, marginHorizontal: -SPACE.gutter },
   frame: {
     alignSelf: 'stretch',
     paddingHorizontal: SPACE.xxs,
