@@ -228,3 +228,14 @@ test('a record that is voided and added again does not keep its time away', asyn
   await workplace.owner.post(`${workplace.path}/void`, { reason });
   assertFields(await addRecord(workplace, '09:00', '13:00'), { breakMin: 0, minutes: 240 });
 });
+
+test('a check-out keeps an edited record whose check-in lies in the next touching shift', async (t) => {
+  const workplace = await startWithRecord(t, ['09:00'], TOUCHING_SHIFTS);
+  await workplace.owner.patch(workplace.path, { checkIn: toIso('13:00'), reason });
+  await setTime(workplace, '20:00');
+  await sendQueuedCheck(workplace, 'out', '17:00');
+  await assertRecords(workplace, [
+    { state: 'left', minutes: 0 },
+    { state: 'left', minutes: 240 },
+  ]);
+});

@@ -56,7 +56,9 @@ export class Timeline {
     const siblings = this.records
       .filter(({ id, splitFromId }) => id === firstId || splitFromId === firstId)
       .filter(({ id, checkIn }) => id !== record.id && checkIn !== null);
-    return [record, ...siblings].sort((first, second) => first.checkIn - second.checkIn);
+    return [record, ...siblings].sort(
+      (first, second) => first.checkIn - second.checkIn || getEndAt(first) - getEndAt(second),
+    );
   }
 
   /** Lists the shifts that the check-in behind `record` covers, whether or not it is split yet. */
