@@ -47,7 +47,7 @@ after(() => fixture.api.close());
 
 /** Sends `request`. If it fails, that must be a 4xx with a readable message and no write. */
 async function sendAndAssertHandled(request) {
-  const rowCountBefore = countChangedRows(fixture);
+  const rowCountBefore = await countChangedRows(fixture);
   const response = await sendRequest(request);
   const text = await response.text();
   const input = JSON.stringify([request.path, request.query, request.body]).slice(0, 1000);
@@ -59,7 +59,7 @@ async function sendAndAssertHandled(request) {
   assert.ok(error.code && error.message, summary);
   assert.doesNotMatch(error.message, TRANSLATION_KEY_OR_GAP, summary);
   const maxRowCount = rowCountBefore + (FAILED_ATTEMPT_CODES.includes(error.code) ? 1 : 0);
-  assert.ok(countChangedRows(fixture) <= maxRowCount, `Rows changed: ${summary}`);
+  assert.ok((await countChangedRows(fixture)) <= maxRowCount, `Rows changed: ${summary}`);
   return { status: response.status, error, summary };
 }
 

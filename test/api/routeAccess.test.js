@@ -34,14 +34,18 @@ function listPrivateValues() {
 
 async function assertRefused(request, name) {
   const client = await createOutsiderClient(fixture, name);
-  const rowCountBefore = countChangedRows(fixture);
+  const rowCountBefore = await countChangedRows(fixture);
   const response = await sendRequest({ ...request, client });
   assert.equal(
     response.status,
     name === 'anonymous' ? 401 : 403,
     `${name}: ${response.status} ${await response.text()}`,
   );
-  assert.equal(countChangedRows(fixture), rowCountBefore, `${name} was refused after a write`);
+  assert.equal(
+    await countChangedRows(fixture),
+    rowCountBefore,
+    `${name} was refused after a write`,
+  );
 }
 
 async function assertAdmittedWithoutLeak(request, name) {

@@ -45,9 +45,19 @@ export function createOutsiderClient({ api, owner, store, outsiders }, name) {
   return name === 'display' ? addSession(api, owner, store.id) : addSession(api, outsiders[name]);
 }
 
-/** Counts every row written so far, including those that were rolled back. */
-export function countChangedRows({ api }) {
-  return api.context.db.get('SELECT total_changes() AS rowCount').rowCount;
+/**
+ * Counts every row written so far, including those that were rolled back. It first waits for the
+ * writes that follow a response, such as marking a payslip as mailed.
+ */
+export async function countChangedRows({ api }) {
+  const { db } = api.context;
+  const getRowCount = () => db.get('SELECT total_changes() AS rowCount').rowCount;
+  let rowCount;
+  do {
+    rowCount = getRowCount();
+    await db.write(() => {});
+  } while (rowCount !== getRowCount());
+  return rowCount;
 }
 
 export async function addFormerWorker(workplace) {
