@@ -15,7 +15,15 @@ import {
   TOUCHING_SHIFTS,
   TUESDAY,
 } from '../support/attendance.js';
-import { addColleague, createOwner, listPushes, MONDAY, sendCheck } from '../support/scenario.js';
+import {
+  addColleague,
+  createOwner,
+  createStore,
+  hireWorker,
+  listPushes,
+  MONDAY,
+  sendCheck,
+} from '../support/scenario.js';
 
 const reason = 'Seen on the camera';
 
@@ -238,4 +246,16 @@ test('a check-out keeps an edited record whose check-in lies in the next touchin
     { state: 'left', minutes: 0 },
     { state: 'left', minutes: 240 },
   ]);
+});
+
+test('a record can be edited after its worker helped out at another store meanwhile', async (t) => {
+  const workplace = await startWorkplace(t);
+  const otherWorkplace = { ...workplace, store: await createStore(workplace.owner) };
+  await hireWorker(otherWorkplace);
+  await sendAlternatingChecks(workplace, ['09:00', '10:00']);
+  await sendCheckAt(otherWorkplace, 'in', '10:10', { unscheduled: true });
+  await sendCheckAt(otherWorkplace, 'out', '10:50');
+  const { id } = await sendAlternatingChecks(workplace, ['11:00', '14:00']);
+  const changes = { checkOut: toIso('13:00'), reason };
+  assert.equal((await workplace.owner.patch(`/attendance/${id}`, changes)).minutes, 180);
 });

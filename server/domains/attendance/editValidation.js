@@ -1,4 +1,4 @@
-import { doSpansOverlap } from '@dangbeon/rules/spans.js';
+import { hasCheckIn } from '@dangbeon/rules/attendance.js';
 import { HOUR_MS } from '@dangbeon/rules/time.js';
 import { ApiError } from '../../http/ApiError.js';
 
@@ -8,8 +8,10 @@ const MAX_RECORD_HOURS = 36;
 /** How far a check-in may lie outside its shift, and a check-out ahead of the clock. */
 const TOLERANCE_MS = 12 * HOUR_MS;
 
-function toSpan({ checkIn, checkOut }) {
-  return { startAt: checkIn, endAt: checkOut ?? Infinity };
+function measureOverlapMs(first, second) {
+  if (!hasCheckIn(first) || !hasCheckIn(second)) return 0;
+  const endAt = Math.min(first.checkOut ?? Infinity, second.checkOut ?? Infinity);
+  return Math.max(0, endAt - Math.max(first.checkIn, second.checkIn));
 }
 
 function assertValidCheckIn({ checkIn, shiftId, shiftStartAt, shiftEndAt }, now) {
@@ -32,10 +34,12 @@ function assertValidCheckOut({ checkIn, checkOut }, now) {
   if (checkOut > now + TOLERANCE_MS) throw new ApiError(422, 'attendance.futureTime', params);
 }
 
-function assertNoOverlap(record, workerRecords) {
+/** A resumed record can already span work done during its time away, which its break excludes. */
+function assertNoNewOverlap(record, workerRecords) {
+  const storedRecord = workerRecords.find(({ id }) => id === record.id);
   const conflict = workerRecords
-    .filter((other) => other.id !== record.id && other.checkIn !== null)
-    .find((other) => doSpansOverlap(toSpan(record), toSpan(other)));
+    .filter((other) => other.id !== record.id)
+    .find((other) => measureOverlapMs(record, other) > measureOverlapMs(storedRecord, other));
   if (!conflict) return;
   // A record at another store is private, so the message names neither the store nor the times.
   if (conflict.storeId !== record.storeId) throw new ApiError(409, 'attendance.overlapElsewhere');
@@ -46,5 +50,5 @@ function assertNoOverlap(record, workerRecords) {
 export function assertValidTimes(record, workerRecords, now) {
   assertValidCheckIn(record, now);
   assertValidCheckOut(record, now);
-  assertNoOverlap(record, workerRecords);
+  assertNoNewOverlap(record, workerRecords);
 }
