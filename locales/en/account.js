@@ -101,7 +101,7 @@ export default {
         body: 'The model of each signed-in device and the public half of each passkey, so that you can recognise and remove them.',
       },
       location: {
-        title: 'Location and Wi-Fi',
+        title: 'Location and Wi‑Fi',
         body: 'Confirms that you are at the store when you check in or out, and finds stores nearby. We keep your distance from the store, never your coordinates. With “Always”, your phone reminds you on arrival; nothing is recorded until you tap.',
       },
       camera: {

@@ -65,7 +65,6 @@ export default {
     message: 'Send a message',
     emptyTitle: 'No staff yet',
     emptyBody: 'Invite the people who already work here, or accept an application.',
-    invite: 'Invite staff',
   },
   fields: {
     worker: 'Worker',

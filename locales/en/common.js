@@ -61,7 +61,7 @@ export default {
     cancel: 'Keep editing',
   },
   validation: {
-    summary: 'Check the fields marked in red.',
+    summary: 'Check the marked fields.',
     required: 'Fill this in.',
     invalid: 'This value is not allowed.',
     tooLong: 'Use at most {{maxLength, number}} characters.',

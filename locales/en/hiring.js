@@ -74,9 +74,8 @@ export default {
     revokeTitle: 'Revoke this invite?',
     revokeBody:
       'Its code, link and QR code stop working. People who already asked stay in Applications.',
-    waiting_one: '{{count}} person is waiting for your answer.',
-    waiting_other: '{{count}} people are waiting for your answer.',
-    review: 'Review applications',
+    waiting_one: '{{count}} person is waiting for your answer',
+    waiting_other: '{{count}} people are waiting for your answer',
   },
   join: {
     title: 'Join by invite',

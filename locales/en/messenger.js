@@ -15,8 +15,6 @@ export default {
     emptyTitle: 'No chats yet',
     emptyBody_owner: 'Create a store, and its team channel appears here.',
     emptyBody_worker: 'Once a store hires you, you can chat with the team here.',
-    emptyAction_owner: 'Create store',
-    emptyAction_worker: 'Find Stores',
   },
   people: {
     newChat: 'New chat',

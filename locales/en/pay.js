@@ -2,7 +2,7 @@ export default {
   title: 'Expected Pay',
   dateRange: '{{from, monthDay}} – {{to, monthDay}}',
   payDate: 'Payday {{date, date}}',
-  mixedPeriods: 'Periods on {{date, monthDay}}',
+  mixedPeriods: 'Pay periods on {{date, monthDay}}',
   mixedPeriodsCaption: 'Each store has its own payday',
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
@@ -42,7 +42,6 @@ export default {
   empty: {
     noStoreTitle: 'No pay yet',
     noStoreBody: 'Once a store hires you, your expected pay appears here.',
-    findStores: 'Find Stores',
     noPeriodTitle: 'Nothing in this period',
     noPeriodBody:
       'You were not employed at a store at this time. Use the arrows to see another period.',

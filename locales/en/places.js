@@ -3,7 +3,7 @@ export default {
   distanceKm: '{{distance, number}} km',
   useCurrentLocation: 'Use my current location',
   search: {
-    placeholder: 'District, station or road address',
+    placeholder: 'District, station or road',
     partial: 'Nearest known part of the address',
     noResults: 'No place matches. Try a district, such as 마포구 or Mapo.',
   },

@@ -128,12 +128,10 @@ export default {
   noStaff: {
     title: 'No staff in this week',
     body: 'Invite your staff or accept an application, then plan their shifts here.',
-    action: 'Invite staff',
   },
   noStore: {
     title: 'No store to plan yet',
     body: 'Create your store, then plan its week here.',
-    action: 'Create store',
   },
   own: {
     title: 'My shifts',
@@ -142,7 +140,6 @@ export default {
     emptyTitle: 'No shifts in this week',
     emptyBody: 'You are notified when a store publishes shifts for you.',
     viewRecord: 'View the record',
-    findStores: 'Find Stores',
     working: 'Working',
     left: 'Worked',
     absent: 'Absent',

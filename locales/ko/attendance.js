@@ -59,7 +59,6 @@ export default {
     message: '메시지 보내기',
     emptyTitle: '아직 직원이 없어요',
     emptyBody: '이미 일하는 직원을 초대하거나 지원자를 채용해 보세요.',
-    invite: '직원 초대',
   },
   fields: {
     worker: '직원',

@@ -60,7 +60,7 @@ export default {
     cancel: '계속 입력',
   },
   validation: {
-    summary: '빨간색으로 표시된 항목을 확인해 주세요.',
+    summary: '표시된 항목을 확인해 주세요.',
     required: '입력해 주세요.',
     invalid: '사용할 수 없는 값이에요.',
     tooLong: '{{maxLength, number}}자까지 입력할 수 있어요.',

@@ -65,8 +65,7 @@ export default {
     revokeTitle: '초대를 중지할까요?',
     revokeBody:
       '코드, 링크, QR 코드를 더 이상 쓸 수 없어요. 이미 신청한 사람은 지원자 목록에 남아요.',
-    waiting: '{{count}}명이 수락을 기다리고 있어요.',
-    review: '지원자 보기',
+    waiting: '{{count}}명이 수락을 기다리고 있어요',
   },
   join: {
     title: '초대 코드로 합류',

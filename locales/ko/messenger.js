@@ -14,8 +14,6 @@ export default {
     emptyTitle: '아직 채팅방이 없어요',
     emptyBody_owner: '매장을 등록하면 매장 단체방이 만들어져요.',
     emptyBody_worker: '매장에 채용되면 사장님, 동료와 여기서 대화할 수 있어요.',
-    emptyAction_owner: '매장 등록',
-    emptyAction_worker: '매장 찾기',
   },
   people: {
     newChat: '새 채팅',

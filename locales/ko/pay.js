@@ -37,7 +37,6 @@ export default {
   empty: {
     noStoreTitle: '아직 급여가 없어요',
     noStoreBody: '매장에 채용되면 여기에서 예상 급여를 볼 수 있어요.',
-    findStores: '매장 찾기',
     noPeriodTitle: '이 기간에는 급여가 없어요',
     noPeriodBody: '이 기간에 소속된 매장이 없어요. 화살표를 눌러 다른 기간을 확인해 보세요.',
   },

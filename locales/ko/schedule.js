@@ -120,12 +120,10 @@ export default {
   noStaff: {
     title: '이 주에는 직원이 없어요',
     body: '직원을 초대하거나 지원을 수락하면 여기서 근무표를 짤 수 있어요.',
-    action: '직원 초대',
   },
   noStore: {
     title: '아직 매장이 없어요',
     body: '매장을 등록하면 여기서 근무표를 짤 수 있어요.',
-    action: '매장 등록',
   },
   own: {
     title: '내 근무',
@@ -133,7 +131,6 @@ export default {
     emptyTitle: '이 주에는 근무가 없어요',
     emptyBody: '사장님이 근무표를 게시하면 알려 드려요.',
     viewRecord: '출퇴근 기록 보기',
-    findStores: '매장 찾기',
     working: '근무 중',
     left: '근무 완료',
     absent: '결근',

@@ -22,7 +22,7 @@ export function AddPasskeyButton() {
   return (
     <>
       <Notice tone="warning" message={failureMessage} />
-      <Button large icon="add" label={t('account.passkeys.add')} onPress={handlePress} />
+      <Button icon="add" label={t('account.passkeys.add')} onPress={handlePress} />
     </>
   );
 }

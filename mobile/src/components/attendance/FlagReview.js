@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@dangbeon/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useReviewRecord } from '../../api/attendance';
-import { Button, Column, Inset, Text, useToast } from '../ui';
+import { Button, Column, Notice, useToast } from '../ui';
 
 /** Seconds are not paid, so a check-out within the shift's last minute does not exceed it. */
 function exceedsShiftEnd({ checkIn, checkOut, shiftEndAt }) {
@@ -47,13 +47,9 @@ export function FlagReview({ record, canReview }) {
   const { t } = useTranslation();
   return (
     <>
-      <Inset>
-        {record.flags.map((flag) => (
-          <Text key={flag} color="neutral">
-            {t(`attendance.flags.${flag}.detail`)}
-          </Text>
-        ))}
-      </Inset>
+      {record.flags.map((flag) => (
+        <Notice key={flag} tone="warning" message={t(`attendance.flags.${flag}.detail`)} />
+      ))}
       {/* The key keeps a recycled list row from inheriting another record's pending state. */}
       {canReview && <ReviewButtons key={record.id} record={record} />}
     </>

@@ -85,7 +85,11 @@ export function RecordHistory({ record: { edits, checks } }) {
   return (
     <>
       <Section title={t('attendance.history.title')}>
-        {edits.length === 0 && <Text color="secondary">{t('attendance.history.empty')}</Text>}
+        {edits.length === 0 && (
+          <Card>
+            <Text color="secondary">{t('attendance.history.empty')}</Text>
+          </Card>
+        )}
         {edits.map((edit) => <EditCard key={edit.id} edit={edit} />).reverse()}
       </Section>
       {checks.length > 0 && (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
-import { Column, Hero, HeroFigures, ListRow, RowGroup, Text } from '../ui';
+import { Column, Hero, HeroFigures, HeroName, ListRow, RowGroup, Text } from '../ui';
 import { RecordPills } from './AttendancePills';
 import { EMPTY_FIGURE, formatEndTime, formatTimeRange, formatWorkerName } from './recordText';
 
@@ -27,9 +27,7 @@ export function RecordSummary({ record }) {
       <Hero>
         <Column gap="xs">
           <Text color="onFillMuted">{formats.day(record.date)}</Text>
-          <Text variant="figure" color="onFill">
-            {formatWorkerName(t, record)}
-          </Text>
+          <HeroName name={formatWorkerName(t, record)} />
         </Column>
         <RecordPills record={record} />
         <HeroFigures variant="header" figures={figures} />

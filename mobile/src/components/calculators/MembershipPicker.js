@@ -14,7 +14,7 @@ function MembershipRow({ membership, onPress }) {
   if (!membership) {
     return (
       <ListRow
-        icon="create-outline"
+        icon="create"
         tone="neutral"
         title={t('calculators.source.manual')}
         detail={t('calculators.source.manualDetail')}
@@ -24,7 +24,7 @@ function MembershipRow({ membership, onPress }) {
   }
   const { name, startDate, endDate } = membership;
   const detail = t(`calculators.source.${endDate ? 'ended' : 'since'}`, { startDate, endDate });
-  return <ListRow icon="document-text-outline" title={name} detail={detail} onPress={onPress} />;
+  return <ListRow icon="document-text" title={name} detail={detail} onPress={onPress} />;
 }
 
 function MembershipSheet({ memberships, value, onLoadMore, onSelect, onClose }) {

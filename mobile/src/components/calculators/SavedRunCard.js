@@ -7,9 +7,9 @@ import { Card } from '../ui';
 import { describeRunSubject } from './ResultParts';
 
 const KIND_ICONS = {
-  severance: 'briefcase-outline',
-  weekly: 'calendar-outline',
-  unemployment: 'umbrella-outline',
+  severance: 'briefcase',
+  weekly: 'calendar',
+  unemployment: 'umbrella',
 };
 
 export function SavedRunCard({ run }) {

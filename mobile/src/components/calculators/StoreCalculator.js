@@ -76,12 +76,7 @@ export function StoreCalculator({ kind, storeId, layout }) {
     </>
   );
   const footer = people.length > 0 && (
-    <Button
-      large
-      label={t('calculators.calculate')}
-      disabled={!isDateValid}
-      onPress={calculateAndOpen}
-    />
+    <Button label={t('calculators.calculate')} disabled={!isDateValid} onPress={calculateAndOpen} />
   );
 
   return (

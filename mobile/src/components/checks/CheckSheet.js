@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Sheet, Text } from '../ui';
+import { Button, Column, Sheet } from '../ui';
 import { CheckOutcome } from './CheckOutcome';
 import { CheckSteps } from './CheckSteps';
 import { getCorrectionLink } from './correctionLink';
@@ -47,10 +47,7 @@ export function CheckSheet({ request, onClose }) {
   const { t } = useTranslation();
   const [attemptCount, setAttemptCount] = useState(1);
   return (
-    <Sheet title={t(`checks.kind.${request.kind}`)} onClose={onClose}>
-      <Text variant="label" color="action">
-        {request.store.name}
-      </Text>
+    <Sheet title={t(`checks.kind.${request.kind}`)} overline={request.store.name} onClose={onClose}>
       <CheckAttempt
         key={attemptCount}
         request={request}

@@ -11,10 +11,10 @@ import { getCorrectionLink } from './correctionLink';
 
 const STATUS_TONES = {
   upcoming: 'neutral',
-  due: 'action',
+  due: 'neutral',
   working: 'good',
   late: 'warning',
-  left: 'neutral',
+  left: 'action',
   autoClosed: 'warning',
   absent: 'bad',
 };

@@ -1,6 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, StateMessage } from '../ui';
+import { FindStoresButton } from '../places/FindStoresButton';
+import { Button, StateMessage } from '../ui';
 
 export function NoStoreYet() {
   const { t } = useTranslation();
@@ -11,15 +12,13 @@ export function NoStoreYet() {
       title={t('checks.noStore.title')}
       message={t('checks.noStore.body')}
     >
-      <Column gap="sm">
-        <Button icon="search" label={t('checks.home.find')} onPress={() => linkTo('/find')} />
-        <Button variant="tinted" label={t('hiring.join.title')} onPress={() => linkTo('/join')} />
-        <Button
-          variant="plain"
-          label={t('hiring.own.title')}
-          onPress={() => linkTo('/applications')}
-        />
-      </Column>
+      <FindStoresButton />
+      <Button variant="tinted" label={t('hiring.join.title')} onPress={() => linkTo('/join')} />
+      <Button
+        variant="plain"
+        label={t('hiring.own.title')}
+        onPress={() => linkTo('/applications')}
+      />
     </StateMessage>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
 import { formatShiftTimes } from '../schedule/useShiftText';
-import { ListRow, Pill, RowGroup, Section, Text } from '../ui';
+import { ListRow, RowGroup, Section, Text } from '../ui';
 
 const LISTED_SHIFT_COUNT = 5;
 
@@ -22,10 +22,13 @@ export function UpcomingShifts({ shifts }) {
             key={shift.id}
             icon="calendar"
             title={formats.day(shift.date)}
-            detail={`${formatShiftTimes(shift)} · ${shift.storeName}`}
-            trailing={<Pill label={formats.duration(countWorkedMinutes(shift, shift.breakMin))} />}
+            detail={`${formatShiftTimes(shift)} · ${formats.duration(countWorkedMinutes(shift, shift.breakMin))}`}
             onPress={() => linkTo(`/schedule?weekStart=${shift.weekStart}`)}
-          />
+          >
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {shift.storeName}
+            </Text>
+          </ListRow>
         ))}
         {upcomingShifts.length === 0 && (
           <Text color="secondary">{t('checks.home.noUpcoming')}</Text>

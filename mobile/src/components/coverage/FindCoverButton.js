@@ -62,7 +62,6 @@ function CoverSheet({ shiftId, title, onClose }) {
 
   const footer = (
     <Button
-      large
       variant={isOffered ? 'dangerTinted' : 'primary'}
       label={t(isOffered ? 'coverage.cover.withdraw' : 'coverage.cover.offer')}
       onPress={toggleOffer}

@@ -1,6 +1,6 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InviteStaffButton } from '../hiring/InviteStaffButton';
 import { Button, Column, QueryList, Section, StateMessage } from '../ui';
 import { BoardRow } from './BoardRow';
 
@@ -24,18 +24,13 @@ function getShiftStartAt({ shift }) {
 
 function NoStaffYet({ storeId }) {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   return (
     <StateMessage
       icon="people-outline"
       title={t('attendance.board.emptyTitle')}
       message={t('attendance.board.emptyBody')}
     >
-      <Button
-        icon="person-add"
-        label={t('attendance.board.invite')}
-        onPress={() => linkTo(`/stores/${storeId}/invites`)}
-      />
+      <InviteStaffButton storeId={storeId} />
     </StateMessage>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBoard } from '../../api/attendance';
 import { joinDetails } from '../../utils/joinDetails';
 import { EMPTY_FIGURE } from '../attendance/recordText';
+import { getCategoryIcon } from '../stores/categoryOptions';
 import { useCategoryLabel } from '../stores/useCategoryLabel';
 import { Card, Column, Icon, Inset, ListRow, Pill, Row, Text } from '../ui';
 
@@ -19,7 +20,7 @@ export function StoreCard({ store }) {
   return (
     <Card onPress={() => linkTo(`/stores/${store.id}`)}>
       <ListRow
-        icon="storefront"
+        icon={getCategoryIcon(store.category)}
         title={store.name}
         detail={joinDetails([
           categoryLabel,

@@ -8,15 +8,16 @@ export function ApplicantCard({ application, onAccept, onReject }) {
   const { name, age, invited, formerEndDate, message, status, createdAt } = application;
   return (
     <Card>
-      <PersonRow name={name} detail={t('hiring.appliedAt', { createdAt })} />
-      <Row gap="xs" wrap>
-        <ApplicationStatusPill status={status} />
-        {invited && <Pill tone="action" label={t('hiring.applications.invited')} />}
-        {age !== null && <Pill label={t('hiring.applications.age', { age })} />}
-        {formerEndDate && (
-          <Pill label={t('hiring.applications.workedHere', { date: formerEndDate })} />
-        )}
-      </Row>
+      <PersonRow name={name} detail={t('hiring.appliedAt', { createdAt })}>
+        <Row gap="xs" wrap>
+          <ApplicationStatusPill status={status} />
+          {invited && <Pill tone="action" label={t('hiring.applications.invited')} />}
+          {age !== null && <Pill label={t('hiring.applications.age', { age })} />}
+          {formerEndDate && (
+            <Pill label={t('hiring.applications.workedHere', { date: formerEndDate })} />
+          )}
+        </Row>
+      </PersonRow>
       {message ? (
         <Inset>
           <Text selectable>{message}</Text>

@@ -1,5 +1,5 @@
 import { useCategoryLabel } from '../stores/useCategoryLabel';
-import { Column, Hero, Text } from '../ui';
+import { Column, Hero, HeroName, Text } from '../ui';
 
 /** Introduces a store to a worker who may join it. */
 export function ListingHero({ store, children }) {
@@ -9,9 +9,7 @@ export function ListingHero({ store, children }) {
         <Text variant="label" color="onFillMuted">
           {useCategoryLabel(store.category)}
         </Text>
-        <Text variant="figure" color="onFill">
-          {store.name}
-        </Text>
+        <HeroName name={store.name} />
         <Text selectable color="onFillMuted">
           {store.address}
         </Text>

@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStoreApplications } from '../../api/hiring';
-import { Button, Notice } from '../ui';
+import { ListRow, RowGroup } from '../ui';
 
 export function PendingApplicationsNotice({ storeId }) {
   const { t } = useTranslation();
@@ -9,12 +9,13 @@ export function PendingApplicationsNotice({ storeId }) {
   const count = useStoreApplications(storeId).data?.pendingCount;
   if (!count) return null;
   return (
-    <Notice message={t('hiring.invites.waiting', { count })}>
-      <Button
-        variant="plain"
-        label={t('hiring.invites.review')}
+    <RowGroup>
+      <ListRow
+        icon="person-add"
+        tone="warning"
+        title={t('hiring.invites.waiting', { count })}
         onPress={() => linkTo(`/stores/${storeId}/applications`)}
       />
-    </Notice>
+    </RowGroup>
   );
 }

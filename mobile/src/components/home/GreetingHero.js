@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/users';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Column, Hero, Pill, Row, Text } from '../ui';
+import { Column, Hero, HeroName, Pill, Row, Text } from '../ui';
 
 export function GreetingHero({ storeCount }) {
   const { t } = useTranslation();
@@ -13,9 +13,7 @@ export function GreetingHero({ storeCount }) {
     <Hero>
       <Column gap="xs">
         <Text color="onFillMuted">{t('home.greeting')}</Text>
-        <Text variant="figure" color="onFill">
-          {me.name}
-        </Text>
+        <HeroName name={me.name} />
       </Column>
       <Row gap="sm" wrap>
         <Pill tone="glass" icon="calendar" label={formats.day(today)} />

@@ -1,10 +1,10 @@
 export const CATEGORY_ICONS = {
-  messenger: 'chatbubble-ellipses-outline',
-  schedule: 'calendar-outline',
-  reminders: 'alarm-outline',
-  attendance: 'time-outline',
-  requests: 'swap-horizontal-outline',
-  hiring: 'person-add-outline',
-  payroll: 'wallet-outline',
-  account: 'shield-checkmark-outline',
+  messenger: 'chatbubble-ellipses',
+  schedule: 'calendar',
+  reminders: 'alarm',
+  attendance: 'time',
+  requests: 'swap-horizontal',
+  hiring: 'person-add',
+  payroll: 'wallet',
+  account: 'shield-checkmark',
 };

@@ -16,7 +16,7 @@ function PaySummaryCard({ stores, total: { earned, expected } }) {
   return (
     <Card onPress={() => linkTo('/pay')}>
       <Row>
-        <IconSquare name="wallet-outline" tone="good" />
+        <IconSquare name="wallet" tone="good" />
         <Column gap="xxs" grow>
           <Text variant="title">{t('pay.card.title')}</Text>
           {stores.length > 0 && (

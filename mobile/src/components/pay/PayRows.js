@@ -4,11 +4,11 @@ import { useFormats } from '../../utils/useFormats';
 import { FormulaRow } from './FormulaRow';
 
 const LINE_ICONS = {
-  base: 'cash-outline',
-  night: 'moon-outline',
-  weeklyAllowance: 'calendar-outline',
-  overtime: 'hourglass-outline',
-  holiday: 'flag-outline',
+  base: 'cash',
+  night: 'moon',
+  weeklyAllowance: 'calendar',
+  overtime: 'hourglass',
+  holiday: 'flag',
 };
 
 export function HoursRow({ earned, expected }) {
@@ -17,7 +17,7 @@ export function HoursRow({ earned, expected }) {
   const hasHoursToCome = earned.minutes < expected.minutes;
   return (
     <FormulaRow
-      icon="time-outline"
+      icon="time"
       tone="neutral"
       title={t('pay.hours')}
       value={formats.duration(expected.minutes)}
@@ -63,7 +63,7 @@ export function DeductedAmountRow({ amount, ...props }) {
   const formats = useFormats();
   return (
     <FormulaRow
-      icon="remove-circle-outline"
+      icon="remove-circle"
       tone="bad"
       value={formats.won(-amount)}
       valueColor={amount > 0 ? 'bad' : 'text'}

@@ -18,7 +18,7 @@ export function TotalPay({ stores, total: { earned, expected }, onSelectStore })
           {stores.map((store) => (
             <FormulaRow
               key={store.storeId}
-              icon="storefront-outline"
+              icon="storefront"
               title={store.storeName}
               value={formats.won(store.expected.net)}
               formulas={[t('pay.storeDetail', store)]}

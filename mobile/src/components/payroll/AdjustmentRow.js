@@ -13,11 +13,6 @@ export function AdjustmentRow({ adjustment, onPress }) {
   if (isDeduction(adjustment))
     return <DeductedAmountRow amount={adjustment.amount} {...rowProps} />;
   return (
-    <FormulaRow
-      icon="gift-outline"
-      tone="good"
-      value={formats.won(adjustment.amount)}
-      {...rowProps}
-    />
+    <FormulaRow icon="gift" tone="good" value={formats.won(adjustment.amount)} {...rowProps} />
   );
 }

@@ -6,11 +6,11 @@ import { getDraftPayslipPath } from './payrollPaths';
 const MAX_VISIBLE_COUNT = 10;
 
 const ICONS = {
-  runningShift: 'time-outline',
-  workingRecord: 'log-in-outline',
-  flaggedRecord: 'flag-outline',
-  pendingCorrection: 'create-outline',
-  negativeNet: 'trending-down-outline',
+  runningShift: 'time',
+  workingRecord: 'log-in',
+  flaggedRecord: 'flag',
+  pendingCorrection: 'create',
+  negativeNet: 'trending-down',
 };
 
 function getBlockerPath(payroll, { kind, id }) {

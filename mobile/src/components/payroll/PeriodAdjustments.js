@@ -15,7 +15,7 @@ function PayslipLinks({ payroll: { status, items, payDate } }) {
       {items.map(({ payslipId, net }) => (
         <ListRow
           key={payslipId}
-          icon="document-text-outline"
+          icon="document-text"
           tone="good"
           title={t('payroll.payslip.ready')}
           detail={t('payroll.payslip.readyDetail', { net, payDate })}

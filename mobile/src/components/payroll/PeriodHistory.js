@@ -3,8 +3,8 @@ import { useFormats } from '../../utils/useFormats';
 import { ListRow, RowGroup, Section, Text } from '../ui';
 
 const APPEARANCE_BY_KIND = {
-  closed: { icon: 'lock-closed-outline', tone: 'good' },
-  reopened: { icon: 'lock-open-outline', tone: 'warning' },
+  closed: { icon: 'lock-closed', tone: 'good' },
+  reopened: { icon: 'lock-open', tone: 'warning' },
 };
 
 /** A period's closings and reopenings. Renders nothing without any. */

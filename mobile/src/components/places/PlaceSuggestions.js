@@ -8,12 +8,12 @@ import { ListRow, Notice, QueryView, RowGroup } from '../ui';
 const TYPING_DELAY_MS = 200;
 
 const ICON_BY_KIND = {
-  region: 'map-outline',
-  district: 'map-outline',
-  station: 'subway-outline',
-  university: 'school-outline',
-  building: 'business-outline',
-  store: 'storefront-outline',
+  region: 'map',
+  district: 'map',
+  station: 'subway',
+  university: 'school',
+  building: 'business',
+  store: 'storefront',
 };
 
 function PlaceRow({ place, onSelect }) {
@@ -29,7 +29,7 @@ function PlaceRow({ place, onSelect }) {
 
   return (
     <ListRow
-      icon={ICON_BY_KIND[place.kind] ?? 'location-outline'}
+      icon={ICON_BY_KIND[place.kind] ?? 'location'}
       title={place.label}
       detail={joinDetails(details)}
       onPress={selectPlace}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAllowancePreview } from '../../api/requests';
 import { useMe } from '../../api/users';
-import { Notice, QueryView, Text } from '../ui';
+import { Notice, QueryView } from '../ui';
 
 const TONE_BY_SIGN = { '-1': 'warning', 0: 'neutral', 1: 'good' };
 
@@ -23,13 +23,7 @@ function AllowanceChange({ change, name }) {
     }),
     after.amount === 0 && t(`requests.allowance.${after.status}`),
   ];
-  return (
-    <Notice tone={tone} message={amounts}>
-      <Text variant="caption" color={tone}>
-        {details.filter(Boolean).join(' ')}
-      </Text>
-    </Notice>
-  );
+  return <Notice tone={tone} message={amounts} detail={details.filter(Boolean).join(' ')} />;
 }
 
 /** What confirming does to the weekly allowance. `getName` names people other than the viewer. */

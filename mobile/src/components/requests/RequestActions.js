@@ -38,12 +38,7 @@ export function RequestActions({ request, onConfirmed }) {
     <Row>
       <CloseButton request={request} action={isSender ? 'cancel' : 'decline'} />
       {request.isMyTurn && (
-        <Button
-          grow
-          variant="success"
-          label={t(`requests.confirm.${request.turn}`)}
-          onPress={confirmAndReport}
-        />
+        <Button grow label={t(`requests.confirm.${request.turn}`)} onPress={confirmAndReport} />
       )}
     </Row>
   );

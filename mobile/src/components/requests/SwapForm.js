@@ -121,7 +121,7 @@ function SwapFields({ shifts, initialShiftId }) {
         options={(selectedShift ? [selectedShift] : shifts).map((shift) => ({
           value: shift.id,
           title: formatDayAndTimes(shift),
-          detail: `${shift.storeName} · ${formatLength(shift)}`,
+          detail: `${formatLength(shift)}\n${shift.storeName}`,
         }))}
         onChange={(shiftId) => shiftId !== selectedShift?.id && selectShift(shiftId)}
       />

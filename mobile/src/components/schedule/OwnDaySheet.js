@@ -20,7 +20,7 @@ function ShiftActions({ shift, onOpenPath }) {
     <RowGroup>
       <ListRow
         title={formatShiftTimes(shift)}
-        detail={`${shift.storeName} · ${formatLength(shift)}`}
+        detail={`${formatLength(shift)}\n${shift.storeName}`}
       />
       {untilStartMs > 0 && !hasCheckIn && <RequestTypeRow type="swap" onSelect={openForm} />}
       {untilStartMs <= CHECK_IN_LEAD_MS && <RequestTypeRow type="correction" onSelect={openForm} />}

@@ -39,9 +39,12 @@ export function OwnShiftCard({ shift, pendingRequest, onPress }) {
       <ListRow
         leading={dateTile}
         title={formatShiftTimes(shift)}
-        detail={`${shift.storeName} · ${formatLength(shift)}`}
+        detail={formatLength(shift)}
         onPress={onPress}
       >
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {shift.storeName}
+        </Text>
         {pills.length > 0 && (
           <Row gap="xs" wrap>
             {pills.map((pill) => (

@@ -1,11 +1,11 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProposal } from '../../api/coverage';
 import { filterByName } from '../../utils/filterByName';
 import { AutoFillButton } from '../coverage/AutoFillButton';
 import { AutoFillSummary } from '../coverage/AutoFillSummary';
-import { Button, NameSearch, Row, StateMessage, Text } from '../ui';
+import { InviteStaffButton } from '../hiring/InviteStaffButton';
+import { NameSearch, Row, StateMessage, Text } from '../ui';
 import { GridLegend } from './GridLegend';
 import { PlannerRow } from './PlannerRow';
 import { listDrafts } from './plannerRows';
@@ -16,18 +16,13 @@ import { WeekGrid } from './WeekGrid';
 
 function NoStaffMessage({ storeId }) {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   return (
     <StateMessage
       icon="people-outline"
       title={t('schedule.noStaff.title')}
       message={t('schedule.noStaff.body')}
     >
-      <Button
-        icon="person-add"
-        label={t('schedule.noStaff.action')}
-        onPress={() => linkTo(`/stores/${storeId}/invites`)}
-      />
+      <InviteStaffButton storeId={storeId} />
     </StateMessage>
   );
 }

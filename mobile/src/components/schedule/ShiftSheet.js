@@ -93,7 +93,8 @@ export function ShiftSheet({ week, rows, cell, onChangeCell, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={`${selectedRow.name} · ${formats.day(date)}`}
+      title={selectedRow.name}
+      overline={formats.day(date)}
       submitLabel={t(shift ? 'common.save' : 'schedule.sheet.add')}
       onClose={onClose}
     >

@@ -13,7 +13,7 @@ export function WeekStepper({ weekStart, onChange }) {
   const weekName = WEEK_NAME_BY_OFFSET[offset];
   return (
     <Stepper
-      title={`${formats.monthDay(weekStart)} – ${formats.monthDay(addDays(weekStart, DAYS_PER_WEEK - 1))}`}
+      title={t('pay.dateRange', { from: weekStart, to: addDays(weekStart, DAYS_PER_WEEK - 1) })}
       caption={weekName ? t(`schedule.week.${weekName}`) : formats.month(weekStart)}
       previousLabel={t('schedule.week.showPrevious')}
       nextLabel={t('schedule.week.showNext')}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SIZE } from '../../constants/theme';
+import { createThemedStyles, RADIUS } from '../../constants/theme';
 import { useFormats } from '../../utils/useFormats';
 import { Text, Touchable } from '../ui';
 
@@ -34,10 +34,11 @@ export function WeekdaySelect({ label, dates, value, onChange, multiple }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  group: { flexDirection: 'row', gap: 3 },
   day: {
-    flexGrow: 1,
-    flexBasis: SIZE.touch,
+    flex: 1,
+    // Seven days stay on one line of a 320 px screen.
+    minWidth: 0,
     maxWidth: '16%',
     alignItems: 'center',
     justifyContent: 'center',

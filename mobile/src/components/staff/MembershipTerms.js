@@ -8,9 +8,9 @@ import { ChangeTermSheet } from './ChangeTermSheet';
 import { MinimumWageNotice } from './TermFields';
 
 const ICON_BY_FIELD = {
-  hourlyWage: 'cash-outline',
-  insurance: 'shield-checkmark-outline',
-  startDate: 'calendar-outline',
+  hourlyWage: 'cash',
+  insurance: 'shield-checkmark',
+  startDate: 'calendar',
 };
 
 function useTermFormatter() {

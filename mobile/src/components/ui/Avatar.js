@@ -8,7 +8,12 @@ export function Avatar({ name, photoUrl, size = 48 }) {
   const [initial] = name;
   return (
     <View aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
-      <Text variant={size < 40 ? 'pill' : 'header'} color="action" allowFontScaling={false}>
+      <Text
+        variant="header"
+        color="action"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
         {initial?.toUpperCase()}
       </Text>
       {photoUrl ? <Photo url={photoUrl} style={StyleSheet.absoluteFill} /> : null}

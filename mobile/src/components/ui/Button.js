@@ -10,7 +10,6 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { fill: 'actionSolid', text: 'onFill' },
-  success: { fill: 'goodSolid', text: 'onFill' },
   danger: { fill: 'badSolid', text: 'onFill' },
   secondary: { fill: 'neutralFill', text: 'neutral' },
   tinted: { fill: 'actionFill', text: 'action' },
@@ -29,6 +28,7 @@ function usePressAction(onPress) {
 
 /**
  * An async `onPress` shows a spinner, blocks repeated taps and shows its failure in a toast.
+ * `large` is reserved for signing in and for checks.
  * @param {{ label: string, icon?: string, variant?: keyof VARIANTS, large?: boolean, grow?: boolean }} props
  */
 export function Button({

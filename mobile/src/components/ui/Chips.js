@@ -21,7 +21,7 @@ export function Chip({ label, icon, isSelected, ...props }) {
 
 /**
  * Selects one option, or several with `multiple` (`value` is then an array). `scrolls` keeps the chips
- * on one line.
+ * on one line, which extends into the gutter of the page or sheet.
  * @param {{ options: Option[], label: string }} props
  */
 export function ChipSelect({ options, value, onChange, label, multiple, scrolls }) {
@@ -37,7 +37,7 @@ export function ChipSelect({ options, value, onChange, label, multiple, scrolls 
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, !scrolls && styles.wrapping]}
+      style={[styles.group, scrolls ? styles.scrolling : styles.wrapping]}
     >
       {options.map((option) => {
         const isSelected = multiple ? value.includes(option.value) : value === option.value;
@@ -69,11 +69,12 @@ export function ChipSelect({ options, value, onChange, label, multiple, scrolls 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
+  scrolling: { paddingHorizontal: SPACE.gutter },
   group: { flexDirection: 'row', gap: SPACE.sm },
   wrapping: { flexWrap: 'wrap' },
   chip: {
-    maxWidth: 260,
+    maxWidth: 220,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -41,7 +41,7 @@ export function FormPage({ form, submitLabel, children, ...props }) {
   const footer = (
     <>
       <Notice tone="bad" message={form.errorMessage} />
-      <Button large label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
+      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
     </>
   );
   return (
@@ -52,8 +52,11 @@ export function FormPage({ form, submitLabel, children, ...props }) {
   );
 }
 
-/** A Sheet of Fields. Dismissing it asks before discarding typed values; Cancel does not. */
-export function FormSheet({ form, title, submitLabel, isDestructive, onClose, children }) {
+/**
+ * A Sheet of Fields. Dismissing it asks before discarding typed values; Cancel does not. Other props
+ * go to Sheet.
+ */
+export function FormSheet({ form, submitLabel, isDestructive, onClose, children, ...props }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   const footer = (
@@ -73,9 +76,9 @@ export function FormSheet({ form, title, submitLabel, isDestructive, onClose, ch
   );
   return (
     <Sheet
-      title={title}
       footer={footer}
       onClose={form.hasUnsavedChanges ? () => setIsAsking(true) : onClose}
+      {...props}
     >
       {children}
       {isAsking && <DiscardSheet onConfirm={onClose} onClose={() => setIsAsking(false)} />}

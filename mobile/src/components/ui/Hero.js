@@ -4,6 +4,8 @@ import { createThemedStyles, RADIUS, SHADOW, SPACE, useColors } from '../../cons
 import { Column } from './Layout';
 import { Text } from './Text';
 
+const MAX_FULL_SIZE_NAME_LENGTH = 16;
+
 /** The one navy card of a screen. Text on it uses the colours `onFill` and `onFillMuted`. */
 export function Hero({ children }) {
   return (
@@ -15,6 +17,15 @@ export function Hero({ children }) {
     >
       {children}
     </LinearGradient>
+  );
+}
+
+/** A person's or a store's name, in smaller type when it would fill the hero. */
+export function HeroName({ name }) {
+  return (
+    <Text variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : 'figure'} color="onFill">
+      {name}
+    </Text>
   );
 }
 

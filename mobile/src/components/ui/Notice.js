@@ -13,7 +13,7 @@ const ICONS = {
 };
 
 /** An inline message. Renders nothing without `message`; `children` can add an action. */
-export function Notice({ message, tone = 'action', children }) {
+export function Notice({ message, detail, tone = 'action', children }) {
   const colors = useColors();
   if (!message) return null;
   return (
@@ -24,7 +24,14 @@ export function Notice({ message, tone = 'action', children }) {
     >
       <Row gap="sm" alignTop>
         <Icon name={ICONS[tone]} size={18} color={tone} />
-        <Text color={tone}>{message}</Text>
+        <Column gap="xxs" grow>
+          <Text color={tone}>{message}</Text>
+          {detail ? (
+            <Text variant="caption" color={tone}>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
       </Row>
       {children}
     </Column>

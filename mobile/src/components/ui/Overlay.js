@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -24,6 +25,10 @@ function WindowOverlay({ children }) {
  */
 export function Overlay({ label, onClose, children }) {
   const isNested = use(IsInsideModalContext);
+  const navigation = use(NavigationContext);
+  // The browser's Back button or a notification can change the screen beneath the overlay.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   if (isNested && Platform.OS === 'ios') return <WindowOverlay>{children}</WindowOverlay>;
 
   return (

@@ -38,6 +38,7 @@ function NotificationBell() {
 export function PageHeader({ title, overline, actions, isTab, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const overlineText = overline ?? (isTab ? t('common.appName') : null);
   return (
     <Row gap="sm" style={[styles.header, style]}>
       {isTab ? (
@@ -46,9 +47,9 @@ export function PageHeader({ title, overline, actions, isTab, style }) {
         <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
       <Column gap="xxs" grow style={styles.titles}>
-        {overline ? (
+        {overlineText ? (
           <Text variant="label" color="action" numberOfLines={1}>
-            {overline}
+            {overlineText}
           </Text>
         ) : null}
         <Text variant="header" role="heading" aria-level={1} numberOfLines={1}>

@@ -37,7 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     padding: 3,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.border,
+    backgroundColor: colors.track,
   },
   segment: {
     flexGrow: 1,
@@ -46,6 +46,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.control - 3,
   },
-  thumb: { backgroundColor: colors.card, boxShadow: SHADOW.card },
+  thumb: { backgroundColor: colors.thumb, boxShadow: SHADOW.card },
   selectedLabel: { fontWeight: '800' },
 }));

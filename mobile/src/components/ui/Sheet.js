@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { Button, IconButton } from './Button';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ToastProvider } from './Toast';
@@ -12,7 +12,7 @@ import { ToastProvider } from './Toast';
  * A bottom sheet, open while it is mounted. iOS shows one modal per parent, so a second sheet goes
  * inside the first one's children, never beside it.
  */
-export function Sheet({ title, footer, onClose, children }) {
+export function Sheet({ title, overline, footer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,9 +27,16 @@ export function Sheet({ title, footer, onClose, children }) {
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}>
             <Row spread style={styles.header}>
-              <Text variant="header" role="heading" aria-level={2}>
-                {title}
-              </Text>
+              <Column gap="xxs" grow>
+                {overline ? (
+                  <Text variant="label" color="action" numberOfLines={1}>
+                    {overline}
+                  </Text>
+                ) : null}
+                <Text variant="header" role="heading" aria-level={2} numberOfLines={2}>
+                  {title}
+                </Text>
+              </Column>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             <ScrollView
@@ -116,5 +123,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

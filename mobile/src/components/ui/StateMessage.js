@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-/** The empty, failed or offline state of a screen. `children` is the next action. */
+/** The empty, failed or offline state of a screen. `children` are the next actions. */
 export function StateMessage({ icon, title, message, children }) {
   const styles = useStyles();
   return (
@@ -18,13 +18,18 @@ export function StateMessage({ icon, title, message, children }) {
       <Text color="secondary" centered>
         {message}
       </Text>
-      {children}
+      {children ? (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.gutter },
+  actions: { minWidth: 200, maxWidth: '100%', marginTop: SPACE.sm },
   disc: {
     width: 92,
     height: 92,

@@ -7,7 +7,7 @@ import { RecordActions } from '../../components/attendance/RecordActions';
 import { RecordHistory } from '../../components/attendance/RecordHistory';
 import { RecordSummary } from '../../components/attendance/RecordSummary';
 import { RecordCorrectionNotice } from '../../components/requests/PendingCorrectionNotice';
-import { Card, Notice, Page, QueryView, Scroll } from '../../components/ui';
+import { Notice, Page, QueryView, Scroll } from '../../components/ui';
 
 export function RecordScreen({ route }) {
   const { t } = useTranslation();
@@ -27,11 +27,7 @@ export function RecordScreen({ route }) {
             <RecordSummary record={record} />
             {record.periodClosed && <Notice message={t('attendance.record.periodClosed')} />}
             <RecordCorrectionNotice record={record} />
-            {record.flags.length > 0 && (
-              <Card>
-                <FlagReview record={record} canReview={isOwner} />
-              </Card>
-            )}
+            {record.flags.length > 0 && <FlagReview record={record} canReview={isOwner} />}
             <RecordHistory record={record} />
           </Scroll>
         )}

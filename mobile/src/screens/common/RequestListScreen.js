@@ -23,7 +23,7 @@ function NewRequestButton() {
 
   return (
     <>
-      <Button large icon="add" label={t('requests.new')} onPress={() => setIsChoosing(true)} />
+      <Button icon="add" label={t('requests.new')} onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <Sheet title={t('requests.new')} onClose={() => setIsChoosing(false)}>
           <RequestTypeList onSelect={openForm} />
@@ -75,7 +75,7 @@ export function RequestListScreen({ navigation, route }) {
   return (
     <Page
       title={t('common.tabs.requests')}
-      overline={stores.find(({ id }) => id === storeId)?.name ?? t('common.appName')}
+      overline={stores.find(({ id }) => id === storeId)?.name}
       footer={role === 'worker' && <NewRequestButton />}
     >
       <QueryList

@@ -13,12 +13,10 @@ function MainAction({ draft, onAddAdjustment }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
   if (draft.status !== 'closed') {
-    return (
-      <Button large icon="add" label={t('payroll.adjustment.add')} onPress={onAddAdjustment} />
-    );
+    return <Button icon="add" label={t('payroll.adjustment.add')} onPress={onAddAdjustment} />;
   }
   const openPayslip = () => linkTo(`/payslips/${draft.payslipId}`);
-  return <Button large label={t('payroll.payslip.open')} onPress={openPayslip} />;
+  return <Button label={t('payroll.payslip.open')} onPress={openPayslip} />;
 }
 
 export function DraftPayslipScreen({ route }) {

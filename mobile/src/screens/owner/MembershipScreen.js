@@ -11,13 +11,13 @@ import {
   Avatar,
   Column,
   Hero,
+  HeroName,
   IconButton,
   Page,
   Pill,
   QueryPage,
   Row,
   Scroll,
-  Text,
 } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 
@@ -30,9 +30,7 @@ function MemberHero({ membership }) {
       <Row>
         <Avatar name={name} photoUrl={photoUrl} size={56} />
         <Column grow>
-          <Text variant="figure" color="onFill">
-            {name}
-          </Text>
+          <HeroName name={name} />
         </Column>
       </Row>
       <Row gap="sm" wrap>

@@ -17,12 +17,7 @@ export function NeedsScreen({ route }) {
   const [sheet, setSheet] = useState(null);
 
   const addButton = (
-    <Button
-      large
-      icon="add"
-      label={t('coverage.needs.add')}
-      onPress={() => setSheet({ need: null })}
-    />
+    <Button icon="add" label={t('coverage.needs.add')} onPress={() => setSheet({ need: null })} />
   );
   return (
     <Page title={t('coverage.needs.title')} overline={store?.name} footer={needs && addButton}>

@@ -1,29 +1,16 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../api/stores';
 import { GreetingHero } from '../../components/home/GreetingHero';
 import { StoreCard } from '../../components/dashboard/StoreCard';
-import { Button, Page, QueryList, Section, StateMessage } from '../../components/ui';
-
-function CreateStoreButton({ variant }) {
-  const { t } = useTranslation();
-  const linkTo = useLinkTo();
-  return (
-    <Button
-      variant={variant}
-      icon="add"
-      label={t('home.createStore')}
-      onPress={() => linkTo('/stores/new')}
-    />
-  );
-}
+import { CreateStoreButton } from '../../components/stores/CreateStoreButton';
+import { Page, QueryList, Section, StateMessage } from '../../components/ui';
 
 export function OwnerHomeScreen() {
   const { t } = useTranslation();
   const stores = useStores();
   const storeCount = stores.data?.items.length ?? 0;
   return (
-    <Page title={t('common.tabs.home')} overline={t('common.appName')}>
+    <Page title={t('common.tabs.home')}>
       <QueryList
         query={stores}
         header={

@@ -1,5 +1,4 @@
 import { addDays, DAYS_PER_WEEK } from '@dangbeon/rules/time.js';
-import { useLinkTo } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoreAvailability } from '../../api/coverage';
@@ -12,7 +11,8 @@ import { useStoreParam, useWeekParam } from '../../components/schedule/useSchedu
 import { WeekPickerButton } from '../../components/schedule/WeekPickerButton';
 import { WeekStepper } from '../../components/schedule/WeekStepper';
 import { StoreSelect } from '../../components/stores/StoreSelect';
-import { Button, Page, QueryView, StateMessage } from '../../components/ui';
+import { CreateStoreButton } from '../../components/stores/CreateStoreButton';
+import { Page, QueryView, StateMessage } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 
 function StorePlanner({ stores }) {
@@ -53,7 +53,6 @@ function StorePlanner({ stores }) {
 
 export function PlannerScreen() {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   const stores = useStores();
   if (stores.data?.items.length > 0) return <StorePlanner stores={stores.data.items} />;
   return (
@@ -65,11 +64,7 @@ export function PlannerScreen() {
             title={t('schedule.noStore.title')}
             message={t('schedule.noStore.body')}
           >
-            <Button
-              icon="add"
-              label={t('schedule.noStore.action')}
-              onPress={() => linkTo('/stores/new')}
-            />
+            <CreateStoreButton />
           </StateMessage>
         )}
       </QueryView>

@@ -42,7 +42,7 @@ export function StaffScreen({ route }) {
     <Page
       title={t('staff.title')}
       overline={useStore(storeId).data?.name}
-      footer={<InviteStaffButton large storeId={storeId} />}
+      footer={<InviteStaffButton storeId={storeId} />}
     >
       <QueryList
         query={queryByStatus[status]}

@@ -4,26 +4,18 @@ import { useExpectedPay } from '../../api/pay';
 import { PeriodStepper } from '../../components/pay/PeriodStepper';
 import { StorePay } from '../../components/pay/StorePay';
 import { TotalPay } from '../../components/pay/TotalPay';
-import {
-  Button,
-  ChipSelect,
-  IconButton,
-  Page,
-  QueryView,
-  Scroll,
-  StateMessage,
-} from '../../components/ui';
+import { FindStoresButton } from '../../components/places/FindStoresButton';
+import { ChipSelect, IconButton, Page, QueryView, Scroll, StateMessage } from '../../components/ui';
 
 function NoStoreYet() {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   return (
     <StateMessage
       icon="wallet-outline"
       title={t('pay.empty.noStoreTitle')}
       message={t('pay.empty.noStoreBody')}
     >
-      <Button icon="search" label={t('pay.empty.findStores')} onPress={() => linkTo('/find')} />
+      <FindStoresButton />
     </StateMessage>
   );
 }

@@ -27,7 +27,7 @@ function InvitingStore({ code }) {
         <>
           <ListingHero store={store} />
           <ApplicationFooter storeId={store.id}>
-            <Button large label={t('hiring.join.submit')} onPress={askToJoin} />
+            <Button label={t('hiring.join.submit')} onPress={askToJoin} />
             <Text variant="caption" color="secondary" centered>
               {t('hiring.join.nextStep')}
             </Text>

@@ -1,24 +1,23 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CorrectionForm } from '../../components/requests/CorrectionForm';
 import { LeaveForm } from '../../components/requests/LeaveForm';
 import { RequestTypeList } from '../../components/requests/RequestTypeRow';
 import { SwapForm } from '../../components/requests/SwapForm';
 import { useRequestPrefill } from '../../components/requests/useRequestPrefill';
-import { Button, Page, QueryFallback, Scroll, StateMessage } from '../../components/ui';
+import { FindStoresButton } from '../../components/places/FindStoresButton';
+import { Page, QueryFallback, Scroll, StateMessage } from '../../components/ui';
 
 const FORM_BY_TYPE = { swap: SwapForm, correction: CorrectionForm, leave: LeaveForm };
 
 function NoStoreMessage() {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   return (
     <StateMessage
       icon="storefront-outline"
       title={t('requests.noStore.title')}
       message={t('requests.noStore.body')}
     >
-      <Button icon="search" label={t('schedule.own.findStores')} onPress={() => linkTo('/find')} />
+      <FindStoresButton />
     </StateMessage>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwnApplications } from '../../api/hiring';
 import { WithdrawSheet } from '../../components/hiring/ApplicationSheets';
 import { ApplicationStatusPill } from '../../components/hiring/ApplicationStatusPill';
+import { FindStoresButton } from '../../components/places/FindStoresButton';
 import {
   Button,
   Card,
@@ -46,7 +47,6 @@ function OwnApplicationCard({ application, onWithdraw }) {
 
 export function OwnApplicationsScreen() {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   const [applicationToWithdraw, setApplicationToWithdraw] = useState(null);
   const empty = (
     <StateMessage
@@ -54,7 +54,7 @@ export function OwnApplicationsScreen() {
       title={t('hiring.own.emptyTitle')}
       message={t('hiring.own.emptyBody')}
     >
-      <Button icon="search" label={t('places.find.title')} onPress={() => linkTo('/find')} />
+      <FindStoresButton />
     </StateMessage>
   );
   return (

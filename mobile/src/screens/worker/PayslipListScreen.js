@@ -1,8 +1,17 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePayslips } from '../../api/payroll';
-import { FormulaRow } from '../../components/pay/FormulaRow';
-import { Button, Card, Page, Pill, QueryList, Row, StateMessage } from '../../components/ui';
+import {
+  Button,
+  Card,
+  ListRow,
+  Page,
+  Pill,
+  QueryList,
+  Row,
+  StateMessage,
+  Text,
+} from '../../components/ui';
 import { useFormats } from '../../utils/useFormats';
 
 function PayslipListItem({ payslip }) {
@@ -11,19 +20,24 @@ function PayslipListItem({ payslip }) {
   const linkTo = useLinkTo();
   const isWithdrawn = payslip.withdrawnAt !== null;
   return (
-    <Card onPress={() => linkTo(`/payslips/${payslip.id}`)}>
-      <FormulaRow
-        icon="document-text-outline"
+    <Card>
+      <ListRow
+        icon="document-text"
         tone={isWithdrawn ? 'neutral' : 'action'}
         title={t('pay.dateRange', payslip)}
-        value={formats.won(payslip.net)}
-        valueColor={isWithdrawn ? 'secondary' : 'good'}
-        formulas={[payslip.storeName]}
-      />
-      <Row gap="sm" wrap>
-        <Pill label={t('pay.payDate', { date: payslip.payDate })} />
-        {isWithdrawn && <Pill tone="warning" label={t('payroll.payslip.withdrawn')} />}
-      </Row>
+        detail={payslip.storeName}
+        onPress={() => linkTo(`/payslips/${payslip.id}`)}
+      >
+        <Text variant="caption" color="secondary">
+          {t('pay.payDate', { date: payslip.payDate })}
+        </Text>
+        <Row gap="sm" wrap>
+          <Text variant="header" color={isWithdrawn ? 'secondary' : 'good'}>
+            {formats.won(payslip.net)}
+          </Text>
+          {isWithdrawn && <Pill tone="warning" label={t('payroll.payslip.withdrawn')} />}
+        </Row>
+      </ListRow>
     </Card>
   );
 }

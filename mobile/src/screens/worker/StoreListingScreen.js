@@ -30,7 +30,7 @@ function StoreListing({ store }) {
   const footer = (
     <ApplicationFooter storeId={store.id}>
       {store.openToApply ? (
-        <Button large label={t('hiring.apply.submit')} onPress={() => setIsApplying(true)} />
+        <Button label={t('hiring.apply.submit')} onPress={() => setIsApplying(true)} />
       ) : (
         <Notice tone="neutral" message={t('hiring.errors.closedToApplicants')} />
       )}

@@ -28,7 +28,7 @@ export function WorkerHomeScreen() {
   const { t } = useTranslation();
   const dutyQuery = useDutyQuery();
   return (
-    <Page title={t('common.tabs.home')} overline={t('common.appName')}>
+    <Page title={t('common.tabs.home')}>
       <Scroll>
         <GreetingHero storeCount={dutyQuery.data?.stores.length} />
         <RefusedChecks />

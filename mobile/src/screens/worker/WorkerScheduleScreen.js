@@ -9,7 +9,8 @@ import { useStoreParam, useWeekParam } from '../../components/schedule/useSchedu
 import { WeekPickerButton } from '../../components/schedule/WeekPickerButton';
 import { WeekStepper } from '../../components/schedule/WeekStepper';
 import { StoreSelect } from '../../components/stores/StoreSelect';
-import { Button, CountBadge, ListRow, Page, RowGroup, Segments } from '../../components/ui';
+import { FindStoresButton } from '../../components/places/FindStoresButton';
+import { CountBadge, ListRow, Page, RowGroup, Segments } from '../../components/ui';
 import { useToday } from '../../utils/useNow';
 
 const VIEWS = ['own', 'team'];
@@ -32,7 +33,6 @@ function RequestsLink({ waitingCount }) {
 
 export function WorkerScheduleScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   const stores = useStores().data?.items;
   const waitingCount = useWaitingRequestCount();
   const [store, setStoreId] = useStoreParam(stores ?? []);
@@ -59,13 +59,7 @@ export function WorkerScheduleScreen({ navigation, route }) {
   );
   const footer = (
     <>
-      {stores?.length === 0 && (
-        <Button
-          icon="search"
-          label={t('schedule.own.findStores')}
-          onPress={() => linkTo('/find')}
-        />
-      )}
+      {stores?.length === 0 && <FindStoresButton />}
       {waitingCount === 0 && <RequestsLink waitingCount={waitingCount} />}
       {store && !leadsWithOpenShifts && <OpenShiftList />}
     </>
@@ -74,7 +68,7 @@ export function WorkerScheduleScreen({ navigation, route }) {
     <Page
       wide={isTeamView}
       title={t('common.tabs.schedule')}
-      overline={isTeamView ? store.name : t('common.appName')}
+      overline={isTeamView ? store.name : null}
       actions={<WeekPickerButton weekStart={weekStart} onChange={setWeekStart} />}
     >
       {isTeamView ? (
