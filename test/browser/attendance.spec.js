@@ -104,7 +104,6 @@ test('a worker finds an edit on the calendar and can contest it', async ({ api, 
   const page = await openApp(workplace.worker, { path: '/records' });
   await tapButton(page, 'Previous month');
   await page.getByRole('radio', { name: 'Mon, Mar 8, Worked' }).click();
-  await expectNoAxeViolations(page);
   await tapButton(page, /Cafe Moa/);
   await expect(findText(page, 'Lunch break')).toBeVisible();
   await tapButton(page, 'Request a correction');

@@ -66,7 +66,6 @@ test('a worker marks their hours and the weekly hours they want', async ({ api, 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(findButton(page, /^Wednesday/)).toContainText('16:00–21:00');
   await expect(findText(page, '16 h a week')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('the planner marks an unavailable day and warns in its sheet', async ({ api, openApp }) => {

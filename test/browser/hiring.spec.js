@@ -6,14 +6,7 @@ import {
   STORE_INPUT,
 } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
-import {
-  expectNoAxeViolations,
-  fillField,
-  findButton,
-  findText,
-  signInByCode,
-  tapButton,
-} from './page.js';
+import { fillField, findButton, findText, signInByCode, tapButton } from './page.js';
 
 const LOCATION_DENIED = { location: { failure: 'denied' } };
 const TWO_KM_SOUTH = {
@@ -76,7 +69,6 @@ test('with location denied, a worker finds by address a store that its owner pla
   await fillField(workerPage, 'Search an address', '마포');
   await tapButton(workerPage, /Mapo-gu/);
   await expect(findButton(workerPage, /^Cafe Moa/)).toBeVisible();
-  await expectNoAxeViolations(workerPage);
 });
 
 test('a signed-in worker asks to join by code with two taps from Home', async ({

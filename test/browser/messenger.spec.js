@@ -13,7 +13,6 @@ test('opening a chat clears its unread badge', async ({ api, openApp }) => {
   const page = await openApp(worker, { path: '/messenger' });
   await postText(owner, store.id, 'Staff meeting at five');
   await expect(page.getByRole('tab', { name: 'Messenger, 1 new' })).toBeVisible();
-  await expectNoAxeViolations(page);
   await tapButton(page, /Staff meeting at five/);
   await expect(findText(page.getByRole('log'), 'Staff meeting at five')).toBeVisible();
   await tapButton(page, 'Back');

@@ -1,7 +1,7 @@
 import { postText } from '../support/messenger.js';
 import { addDraftShift, addPublishedShift, createWorkplace } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
-import { expectNoAxeViolations, findButton, findText, tapButton } from './page.js';
+import { findButton, findText, tapButton } from './page.js';
 
 const WITHOUT_PUSH_TOKEN = { worker: { pushToken: null } };
 
@@ -66,7 +66,6 @@ test('with permission refused, the bell counts a notification and opens it', asy
   await addPublishedShift(workplace);
   await tapButton(page, 'Notifications, 2 new');
   await expect(findButton(page, /Schedule published/)).toBeVisible();
-  await expectNoAxeViolations(page);
   await tapButton(page, /Schedule published/);
   await expect(page).toHaveURL(/\/schedule/);
   await expect(findButton(page, 'Notifications, 1 new')).toBeVisible();

@@ -41,11 +41,16 @@ export async function signUpByCode(api, page, { email, role, name }) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
-export async function expectNoAxeViolations(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  const summaries = violations.flatMap(({ id, nodes }) =>
+export async function listAxeViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
-  expect(summaries, `axe violations at ${page.url()}`).toEqual([]);
+}
+
+export async function expectNoAxeViolations(page) {
+  expect(await listAxeViolations(page), `axe violations at ${page.url()}`).toEqual([]);
 }

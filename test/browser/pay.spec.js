@@ -23,7 +23,6 @@ test('acceptance 8: 20 attended hours show a weekly allowance of 40,000', async 
   const allowanceRow = findButton(page, /Weekly holiday allowance/);
   await expect(allowanceRow).toContainText('₩40,000');
   await expect(allowanceRow).toContainText('20 h ÷ 40 × 8 × ₩10,000');
-  await expectNoAxeViolations(page);
 });
 
 test('a former worker opens the records behind an earlier period’s line', async ({

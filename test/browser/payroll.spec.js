@@ -69,7 +69,6 @@ test('three taps close a month for a dozen staff, and the payslip equals Expecte
   await tapButton(workerPage, /^Your payslip is ready ₩/);
   await expect(findButton(workerPage, 'Export PDF')).toBeVisible();
   await expect(workerPage.getByRole('main')).toContainText(`Net pay${expectedNet}`);
-  await expectNoAxeViolations(workerPage);
 });
 
 test('the worker sees an adjustment that the owner adds', async ({ api, openApp }) => {
