@@ -3,6 +3,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { chromium } from '@playwright/test';
 import { findText, signUpByCode, tapButton, tapTab } from '../browser/page.js';
 import { getLaunchOptions } from '../support/chromium.js';
@@ -47,6 +48,15 @@ for (const platform of ['android', 'ios', 'web']) {
     );
   });
 }
+
+test('the scripts that load before sign-in stay within 430 kB gzipped', async () => {
+  const html = await readFile(path.join(outputDirectory, 'index.html'), 'utf8');
+  let byteCount = 0;
+  for (const [, scriptPath] of html.matchAll(/<script src="([^"]+)"/g)) {
+    byteCount += gzipSync(await readFile(path.join(outputDirectory, scriptPath))).length;
+  }
+  assert.ok(byteCount > 0 && byteCount <= 430_000, `The scripts have ${byteCount} bytes`);
+});
 
 /** Signs up in the web export, served by the production entry, and opens a screen that crashes. */
 async function crashWebScreen(t, handleSentryRequest) {
