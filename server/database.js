@@ -46,6 +46,8 @@ export class Database {
     this.#connection.pragma('foreign_keys = ON');
     // Erased personal data must not survive in free pages.
     this.#connection.pragma('secure_delete = ON');
+    // Each write's savepoint copies the pages that it changes, by default to a temporary file.
+    this.#connection.pragma('temp_store = MEMORY');
     applyMigrations(this.#connection);
     this.#runInTransaction = this.#connection.transaction((callback) => callback());
   }
@@ -85,7 +87,13 @@ export class Database {
 
   /** Rebuilds the file from its live rows. Blocks for a time proportional to its size. */
   vacuum() {
-    this.#connection.exec('VACUUM');
+    // The rebuild makes a temporary copy of the whole database, which need not fit in memory.
+    this.#connection.pragma('temp_store = FILE');
+    try {
+      this.#connection.exec('VACUUM');
+    } finally {
+      this.#connection.pragma('temp_store = MEMORY');
+    }
   }
 
   /** Moves the WAL's pages into the database file and truncates the WAL. */

@@ -50,6 +50,20 @@ function handleConnection(context, socket) {
   socket.once('close', () => clearTimeout(helloTimer));
 }
 
+/** Each socket has its own timer, because pinging thousands at once would stall requests. */
+function startHeartbeat(socket) {
+  let isAwaitingPong = false;
+  const heartbeatTimer = setInterval(() => {
+    if (isAwaitingPong) socket.terminate();
+    else socket.ping();
+    isAwaitingPong = true;
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.once('close', () => clearInterval(heartbeatTimer));
+}
+
 /**
  * Serves `/api/v1/live` on `httpServer`.
  * @returns {{ close: () => void }}
@@ -60,27 +74,13 @@ export function attachSocketServer(httpServer, context) {
     path: '/api/v1/live',
     maxPayload: MAX_FRAME_BYTES,
   });
-  const socketsAwaitingPong = new WeakSet();
-
   server.on('connection', (socket) => {
-    socket.on('pong', () => socketsAwaitingPong.delete(socket));
+    startHeartbeat(socket);
     handleConnection(context, socket);
   });
 
-  const heartbeatTimer = setInterval(() => {
-    for (const socket of server.clients) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
-    }
-  }, HEARTBEAT_INTERVAL_MS);
-
   return {
     close() {
-      clearInterval(heartbeatTimer);
       server.clients.forEach((socket) => socket.terminate());
       server.close();
     },

@@ -8,7 +8,7 @@ import { DAY_MS, MINUTE_MS } from '@dangbeon/rules/time.js';
 import { findStore } from '../stores/queries.js';
 import { closeAutomatically } from './closing.js';
 import { notifyAbsence, notifyAutoCheckOut, notifyNoShow } from './notices.js';
-import { listWorkerIdsWithStaleRecord } from './queries.js';
+import { listOpenRecordPage } from './queries.js';
 import { createShiftRecord, saveRecord } from './records.js';
 import * as shiftQueries from './shiftQueries.js';
 import { Timeline } from './Timeline.js';
@@ -27,17 +27,24 @@ function closeRecordIfDue(context, workerId, now) {
   notifyAutoCheckOut(context, store, closeAutomatically(timeline, store, record));
 }
 
-async function closeStaleRecords(context) {
-  const { db, clock } = context;
-  const now = clock.now();
-  const workerIds = listWorkerIdsWithStaleRecord(db, {
+/** Returns the id of the last worker processed, or undefined if there was none. */
+function closeStaleBatch(context, now, afterWorkerId) {
+  const rows = listOpenRecordPage(context.db, {
+    afterWorkerId,
+    limit: BATCH_SIZE,
     shiftEndedBy: now - AUTO_CHECK_OUT_DELAY_MS,
     checkedInBy: now - MAX_UNSCHEDULED_DURATION_MS,
   });
-  while (workerIds.length > 0) {
-    const batch = workerIds.splice(0, BATCH_SIZE);
-    await db.write(() => batch.forEach((workerId) => closeRecordIfDue(context, workerId, now)));
-  }
+  rows.filter((row) => row.isStale).forEach((row) => closeRecordIfDue(context, row.workerId, now));
+  return rows.at(-1)?.workerId;
+}
+
+async function closeStaleRecords(context) {
+  const now = context.clock.now();
+  let lastWorkerId = '';
+  do {
+    lastWorkerId = await context.db.write(() => closeStaleBatch(context, now, lastWorkerId));
+  } while (lastWorkerId !== undefined);
 }
 
 function recordAbsence(context, shift, now) {

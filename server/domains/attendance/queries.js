@@ -80,17 +80,20 @@ export function listFlaggedRecords(db, storeId, position) {
     .map(deserializeRecord);
 }
 
-/** Lists workers whose open record has a shift that ended, or is unscheduled and began, by then. */
-export function listWorkerIdsWithStaleRecord(db, { shiftEndedBy, checkedInBy }) {
-  return db
-    .all(
-      `SELECT attendance.workerId FROM attendance INDEXED BY oneOpenRecordPerWorker
-       LEFT JOIN shifts ON shifts.id = attendance.shiftId
-       WHERE state = 'working'
-         AND (shifts.endAt <= :shiftEndedBy OR (shiftId IS NULL AND checkIn <= :checkedInBy))`,
-      { shiftEndedBy, checkedInBy },
-    )
-    .map((row) => row.workerId);
+/**
+ * Lists `limit` open records after `afterWorkerId`, as `{ workerId, isStale }`. A record is stale if
+ * its shift ended by `shiftEndedBy`, or if it is unscheduled and began by `checkedInBy`.
+ */
+export function listOpenRecordPage(db, params) {
+  return db.all(
+    `SELECT attendance.workerId,
+            shifts.endAt <= :shiftEndedBy OR (shiftId IS NULL AND checkIn <= :checkedInBy) AS isStale
+     FROM attendance INDEXED BY oneOpenRecordPerWorker
+     LEFT JOIN shifts ON shifts.id = attendance.shiftId
+     WHERE state = 'working' AND attendance.workerId > :afterWorkerId
+     ORDER BY attendance.workerId LIMIT :limit`,
+    params,
+  );
 }
 
 export function upsertRecord(db, record) {

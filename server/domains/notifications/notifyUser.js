@@ -1,6 +1,6 @@
 import { getNotificationCategory } from '@dangbeon/rules/notificationCategories.js';
 import { publishEvent } from '../../live/events.js';
-import { findPushRecipient, insertNotifications } from './queries.js';
+import { findPushRecipient, insertNotification } from './queries.js';
 import { toPushView } from './views.js';
 
 /**
@@ -30,7 +30,9 @@ export function notifyUsers(
   const category = getNotificationCategory(type);
   const viewByLanguage = {};
 
-  for (const { id, userId } of insertNotifications(db, userIds, notification)) {
+  for (const userId of new Set(userIds)) {
+    const id = insertNotification(db, userId, notification);
+    if (id === undefined) continue;
     publishEvent(context, [userId], 'notification.new', { id });
     const recipient = findPushRecipient(db, userId, category);
     if (!recipient) continue;

@@ -1,17 +1,13 @@
-/** Inserts one row per user, skipping erased accounts, and returns each row's `id` and `userId`. */
-export function insertNotifications(db, userIds, notification) {
-  return db.all(
+/** Returns the new row's id, or undefined if the user's account is erased. */
+export function insertNotification(db, userId, notification) {
+  const { changes, lastInsertRowid } = db.run(
     `INSERT OR REPLACE INTO notifications
        (userId, actorId, type, params, link, collapseKey, createdAt)
      SELECT id, :actorId, :type, :params, :link, :collapseKey, :createdAt FROM users
-     WHERE id IN (SELECT value FROM json_each(:userIds)) AND erasedAt IS NULL
-     RETURNING id, userId`,
-    {
-      ...notification,
-      userIds: JSON.stringify(userIds),
-      params: JSON.stringify(notification.params),
-    },
+     WHERE id = :userId AND erasedAt IS NULL`,
+    { userId, ...notification, params: JSON.stringify(notification.params) },
   );
+  return changes === 1 ? lastInsertRowid : undefined;
 }
 
 /** Returns undefined if the user has no push token or has switched `category` off. */
