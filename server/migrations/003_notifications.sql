@@ -11,10 +11,9 @@ CREATE TABLE notifications (
   createdAt INTEGER NOT NULL,
   readAt INTEGER
 ) STRICT;
-CREATE INDEX notificationsByUser ON notifications (userId, id);
-CREATE INDEX unreadNotifications ON notifications (userId, id) WHERE readAt IS NULL;
+-- Every check replaces a notification, so each index here costs it one more page write.
+CREATE INDEX notificationsByUser ON notifications (userId, id, readAt);
 CREATE INDEX notificationsByActor ON notifications (actorId) WHERE actorId IS NOT NULL;
-CREATE INDEX notificationsByAge ON notifications (createdAt);
 CREATE UNIQUE INDEX oneNotificationPerCollapseKey ON notifications (userId, collapseKey)
 WHERE collapseKey IS NOT NULL;
 

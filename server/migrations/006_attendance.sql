@@ -33,7 +33,9 @@ CREATE TABLE attendance (
 CREATE UNIQUE INDEX oneRecordPerShift ON attendance (shiftId) WHERE shiftId IS NOT NULL;
 CREATE UNIQUE INDEX oneOpenRecordPerWorker ON attendance (workerId) WHERE state = 'working';
 CREATE INDEX attendanceByStore ON attendance (storeId, date);
-CREATE INDEX attendanceByWorker ON attendance (workerId, date);
+-- Covers the pay query. In the table, each of a worker's records is on a different page.
+CREATE INDEX attendanceByWorker
+ON attendance (workerId, date, id, membershipId, shiftId, state, checkIn, checkOut, breakMin, flags);
 CREATE INDEX flaggedAttendance ON attendance (storeId, date, id) WHERE flags <> '[]';
 
 CREATE TABLE attendanceEdits (

@@ -64,11 +64,11 @@ export function findCollapsedNotificationId(db, userId, collapseKey) {
   )?.id;
 }
 
-/** Returns the number of deleted rows. */
+/** Examines the `limit` oldest rows, and returns the number that it deleted. */
 export function deleteNotificationsBefore(db, instant, limit) {
   return db.run(
     `DELETE FROM notifications
-     WHERE id IN (SELECT id FROM notifications WHERE createdAt < ? LIMIT ?)`,
+     WHERE createdAt < ? AND id IN (SELECT id FROM notifications ORDER BY id LIMIT ?)`,
     instant,
     limit,
   ).changes;
