@@ -129,6 +129,7 @@ export default {
   },
   review: {
     title: 'Flagged records',
+    openPayroll: 'Go to that payroll',
     keep: 'Keep',
     scheduledEnd: 'End at the scheduled time ({{shiftEndAt, time}})',
     reason: { keep: 'Checked and kept as recorded', scheduledEnd: 'Ended at the scheduled time' },

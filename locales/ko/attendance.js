@@ -122,6 +122,7 @@ export default {
   },
   review: {
     title: '확인할 기록',
+    openPayroll: '그 기간 급여 정산 보기',
     keep: '그대로 인정',
     scheduledEnd: '예정 시각({{shiftEndAt, time}})에 퇴근 처리',
     reason: { keep: '기록 그대로 인정했어요', scheduledEnd: '예정 시각에 퇴근 처리했어요' },

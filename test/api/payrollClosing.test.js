@@ -194,6 +194,12 @@ test('Expected Pay of a closed period excludes a check that arrived after closin
   assert.equal(total.expected.net, 40_000);
 });
 
+test('payroll defaults to the closed period while it has an unpaid check', async (t) => {
+  const { api, owner, store } = await startWithLateChecks(t);
+  await api.clock.set('2027-04-20T10:00:00+09:00');
+  assert.equal((await owner.get(`/stores/${store.id}/payroll`)).from, '2027-03-01');
+});
+
 test('reopening pays a check that arrived after closing', async (t) => {
   const { unpaidRecords, total } = await reopenPayroll(await startWithLateChecks(t));
   assert.deepEqual(unpaidRecords, []);

@@ -22,7 +22,10 @@ const TRANSFER_DURATION_MS = 3 * DAY_MS;
 
 function isPaymentDue({ db, clock }, storeId, period) {
   const closedPeriod = findClosedPeriod(db, storeId, period.from);
-  if (closedPeriod) return clock.now() - closedPeriod.closedAt < TRANSFER_DURATION_MS;
+  if (closedPeriod) {
+    const isRecentlyClosed = clock.now() - closedPeriod.closedAt < TRANSFER_DURATION_MS;
+    return isRecentlyClosed || listUnpaidRecords(db, storeId, period).length > 0;
+  }
   return hasWorkedRecords(db, storeId, period) || hasAdjustments(db, storeId, period);
 }
 

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dangbeon/rules/time.js';
+import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useReviewRecord } from '../../api/attendance';
 import { Button, Column, Notice, useToast } from '../ui';
@@ -12,6 +13,7 @@ function exceedsShiftEnd({ checkIn, checkOut, shiftEndAt }) {
 
 function ReviewButtons({ record }) {
   const { t } = useTranslation();
+  const linkTo = useLinkTo();
   const showToast = useToast();
   const reviewRecord = useReviewRecord(record);
   const endsAfterShift = exceedsShiftEnd(record);
@@ -38,6 +40,13 @@ function ReviewButtons({ record }) {
         label={t('attendance.review.keep')}
         onPress={() => submitReview('keep')}
       />
+      {record.flags.includes('periodClosed') && (
+        <Button
+          variant="plain"
+          label={t('attendance.review.openPayroll')}
+          onPress={() => linkTo(`/stores/${record.storeId}/payroll?date=${record.date}`)}
+        />
+      )}
     </Column>
   );
 }

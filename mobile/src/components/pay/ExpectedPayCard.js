@@ -56,3 +56,10 @@ export function ExpectedPayCard() {
     </QueryView>
   );
 }
+
+/** For a worker without a store. Renders nothing unless a former one has pay in the current period. */
+export function FinalPayCard() {
+  const pay = useExpectedPay().data;
+  if (!pay?.total.expected.gross) return null;
+  return <PaySummaryCard stores={pay.stores} total={pay.total} />;
+}

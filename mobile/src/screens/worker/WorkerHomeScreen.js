@@ -6,12 +6,19 @@ import { PendingChecks, RefusedChecks } from '../../components/checks/UnsentChec
 import { UpcomingShifts } from '../../components/checks/UpcomingShifts';
 import { GreetingHero } from '../../components/home/GreetingHero';
 import { WorkerShortcuts } from '../../components/home/WorkerShortcuts';
-import { ExpectedPayCard } from '../../components/pay/ExpectedPayCard';
+import { ExpectedPayCard, FinalPayCard } from '../../components/pay/ExpectedPayCard';
 import { WorkplaceList } from '../../components/stores/WorkplaceList';
 import { Page, QueryView, Scroll } from '../../components/ui';
 
 function DutyOverview({ duty }) {
-  if (duty.stores.length === 0) return <NoStoreYet />;
+  if (duty.stores.length === 0) {
+    return (
+      <>
+        <FinalPayCard />
+        <NoStoreYet />
+      </>
+    );
+  }
   return (
     <>
       <TodayDuties />
