@@ -4,7 +4,7 @@ import { MINUTE_MS } from './time.js';
 import { parseBssid } from './typedInput.js';
 import { isPlaceholderBssid } from './wifi.js';
 
-export const MAX_GPS_ACCURACY_M = 100;
+const MAX_GPS_ACCURACY_M = 100;
 export const QR_SLOT_MS = MINUTE_MS;
 
 const QR_CODE_PATTERN = /^dangbeon:([\w-]{1,64}):(\d{1,10}):([\w-]{1,64})$/;
@@ -17,7 +17,7 @@ const QR_CODE_PATTERN = /^dangbeon:([\w-]{1,64}):(\d{1,10}):([\w-]{1,64})$/;
  * @property {number} [accuracyM]
  */
 
-export function judgeGpsProof(store, fix) {
+function judgeGpsProof(store, fix) {
   const exactDistanceM = measureDistanceM(store, fix);
   const measurements = {
     distanceM: Math.round(exactDistanceM),
@@ -27,7 +27,7 @@ export function judgeGpsProof(store, fix) {
   return { refusal: exactDistanceM > store.radiusM ? 'tooFar' : null, ...measurements };
 }
 
-export function judgeWifiProof(store, { bssid }) {
+function judgeWifiProof(store, { bssid }) {
   const normalizedBssid = parseBssid(bssid ?? '');
   if (!normalizedBssid || isPlaceholderBssid(normalizedBssid)) return { refusal: 'wifiUnreadable' };
   return { refusal: store.wifiBssids.includes(normalizedBssid) ? null : 'wifiMismatch' };
@@ -48,7 +48,7 @@ export function parseQrCode(code) {
 }
 
 /** Accepts the slot of `instant` and the one before it. Only the server can verify the signature. */
-export function judgeQrProof(store, { code }, instant) {
+function judgeQrProof(store, { code }, instant) {
   const parsedCode = parseQrCode(code);
   if (!parsedCode) return { refusal: 'qrInvalid' };
   if (parsedCode.storeId !== store.id) return { refusal: 'qrOtherStore' };

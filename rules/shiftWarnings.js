@@ -27,7 +27,7 @@ export function sumShiftMinutes(shifts) {
   );
 }
 
-export function getRequiredBreakMinutes(workedMinutes) {
+function getRequiredBreakMinutes(workedMinutes) {
   if (workedMinutes >= LONG_BREAK.workHours * MINUTES_PER_HOUR) return LONG_BREAK.breakMin;
   return workedMinutes > SHORT_BREAK.workHours * MINUTES_PER_HOUR ? SHORT_BREAK.breakMin : 0;
 }

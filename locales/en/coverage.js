@@ -129,7 +129,7 @@ export default {
     noHeadcount: 'Add at least one person on one day.',
     needCount: 'Give 1 to {{max}} shift times.',
     duplicateNeed: 'These hours are already in the list. Change the people there instead.',
-    placeCount: 'A week can need at most {{max, number}} shifts.',
+    shiftCount: 'A week can need at most {{max, number}} shifts.',
   },
   errors: {
     alreadyClaimed: 'Someone has already claimed this shift.',

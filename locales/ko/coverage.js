@@ -125,7 +125,7 @@ export default {
     noHeadcount: '적어도 하루는 한 명 이상이어야 해요.',
     needCount: '시간대는 1개부터 {{max}}개까지 등록할 수 있어요.',
     duplicateNeed: '이미 있는 시간대예요. 그 시간대의 인원을 바꿔 주세요.',
-    placeCount: '한 주의 근무는 {{max, number}}개까지 등록할 수 있어요.',
+    shiftCount: '한 주의 근무는 {{max, number}}개까지 등록할 수 있어요.',
   },
   errors: {
     alreadyClaimed: '이미 다른 직원이 맡은 근무예요.',

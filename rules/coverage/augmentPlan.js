@@ -1,8 +1,8 @@
 import { addCandidateShifts, findAutoFillObstacle } from './obstacles.js';
-import { countOpenPlaces } from './plans.js';
+import { countVacancies } from './plans.js';
 
 /**
- * Fills more places along augmenting paths: a candidate takes an open place and gives up a shift,
+ * Fills more vacancies along augmenting paths: a candidate takes a vacancy and gives up a shift,
  * which is then filled in the same way. This keeps coverage high even when the exact
  * search runs out of time.
  * @param {import('./plans.js').Problem} problem
@@ -20,7 +20,7 @@ export function augmentPlan(problem, initialPlan) {
   }
 
   /** Leaves `plan` unchanged when it returns false. */
-  function fillPlace(slotIndex) {
+  function fillVacancy(slotIndex) {
     visitedSlotIndexes.add(slotIndex);
     const freeIndex = plan.findIndex((indexes, index) => canWork(index, indexes, slotIndex));
     if (freeIndex !== -1) {
@@ -33,16 +33,16 @@ export function augmentPlan(problem, initialPlan) {
         const keptIndexes = assignedIndexes.filter((index) => index !== releasedIndex);
         if (!canWork(candidateIndex, keptIndexes, slotIndex)) continue;
         plan[candidateIndex] = [...keptIndexes, slotIndex];
-        if (fillPlace(releasedIndex)) return true;
+        if (fillVacancy(releasedIndex)) return true;
         plan[candidateIndex] = assignedIndexes;
       }
     }
     return false;
   }
 
-  for (const [slotIndex, openCount] of countOpenPlaces(problem, initialPlan).entries()) {
+  for (const [slotIndex, openCount] of countVacancies(problem, initialPlan).entries()) {
     // Slots that led nowhere stay visited until the plan changes.
-    for (let count = 0; count < openCount && fillPlace(slotIndex); count += 1) {
+    for (let count = 0; count < openCount && fillVacancy(slotIndex); count += 1) {
       visitedSlotIndexes.clear();
     }
   }

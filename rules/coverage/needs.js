@@ -23,12 +23,12 @@ export function getNeedKey({ start, end }) {
   return `${start}–${end}`;
 }
 
-export function sortNeeds(needs) {
+function sortNeeds(needs) {
   return [...needs].sort((first, second) => (getNeedKey(first) < getNeedKey(second) ? -1 : 1));
 }
 
 /** The number of shifts in a week that meets `needs`. */
-export function countPlaces(needs) {
+export function countRequiredShifts(needs) {
   return needs.flatMap((need) => need.headcounts).reduce((total, count) => total + count, 0);
 }
 
@@ -80,7 +80,7 @@ export function listWeekSlots(needs, weekStart) {
 }
 
 /**
- * Returns the slots that `shifts` leave to fill. A shift fills a place in each slot of which it
+ * Returns the slots that `shifts` leave to fill. A shift fills a vacancy in each slot of which it
  * covers more than half, closest fit first, but never in two slots at the same time.
  */
 export function subtractPlannedShifts(slots, shifts) {

@@ -51,8 +51,8 @@ export function listSoftCaps({ slots, candidates }, candidate) {
   return [...dayCaps, ...shareCaps];
 }
 
-/** Returns each slot's number of places that nobody fills. */
-export function countOpenPlaces({ slots }, plan) {
+/** Returns each slot's headcount minus the people assigned to it. */
+export function countVacancies({ slots }, plan) {
   const openCounts = slots.map((slot) => slot.headcount);
   for (const slotIndex of plan.flat()) openCounts[slotIndex] -= 1;
   return openCounts;
@@ -68,7 +68,7 @@ function applyPlan({ slots, candidates }, plan) {
 }
 
 /**
- * Returns the costs in order of priority, each better when lower: open places, minutes away from
+ * Returns the costs in order of priority, each better when lower: vacancies, minutes away from
  * the targets, the negated pattern score, and shifts over the soft caps.
  */
 export function getPlanCosts(problem, plan) {
@@ -84,7 +84,7 @@ export function getPlanCosts(problem, plan) {
       Math.max(0, plan[index].filter((slotIndex) => slotIndexes.includes(slotIndex)).length - cap),
     ),
   );
-  return [countOpenPlaces(problem, plan), deviations, patternCosts, excesses].map(sumValues);
+  return [countVacancies(problem, plan), deviations, patternCosts, excesses].map(sumValues);
 }
 
 /** Compares cost lists lexicographically; negative if `first` is better. */
@@ -96,7 +96,7 @@ export function compareCosts(first, second) {
 /** Checks a plan with the shift rules alone, independently of how it was found. */
 export function isPlanValid(problem, plan) {
   const { slots, candidates } = problem;
-  if (countOpenPlaces(problem, plan).some((openCount) => openCount < 0)) return false;
+  if (countVacancies(problem, plan).some((openCount) => openCount < 0)) return false;
   return candidates.every((candidate, candidateIndex) => {
     const shifts = plan[candidateIndex].map((slotIndex) => slots[slotIndex]);
     return shifts.every(
@@ -138,7 +138,7 @@ export function createGreedyPlan(problem) {
  */
 export function explainOpenSlots(problem, plan) {
   const candidates = applyPlan(problem, plan);
-  return countOpenPlaces(problem, plan).flatMap((openCount, slotIndex) => {
+  return countVacancies(problem, plan).flatMap((openCount, slotIndex) => {
     if (openCount === 0) return [];
     const reasonsByCode = new Map();
     for (const candidate of candidates) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HOURS_PER_WEEK } from '../availability.js';
-import { countPlaces, getNeedKey, REFERENCE_WEEK_START } from '../coverage/needs.js';
+import { countRequiredShifts, getNeedKey, REFERENCE_WEEK_START } from '../coverage/needs.js';
 import { suggestBreakMinutes } from '../shiftWarnings.js';
 import { countSpanMinutes, getShiftSpan } from '../spans.js';
 import { DAYS_PER_WEEK } from '../time.js';
@@ -20,7 +20,7 @@ export const MAX_HEADCOUNT = 500;
 
 const MAX_TARGET_HOURS = 80;
 const MAX_NEED_COUNT = 100;
-const MAX_WEEKLY_PLACES = 3000;
+const MAX_WEEKLY_SHIFT_COUNT = 3000;
 
 const DUPLICATE_NEED_ISSUE = describeIssue('coverage.validation.duplicateNeed');
 
@@ -91,7 +91,7 @@ export const needsInput = z.object({
     )
     .refine(hasUniqueHours, DUPLICATE_NEED_ISSUE)
     .refine(
-      (needs) => countPlaces(needs) <= MAX_WEEKLY_PLACES,
-      describeIssue('coverage.validation.placeCount', { max: MAX_WEEKLY_PLACES }),
+      (needs) => countRequiredShifts(needs) <= MAX_WEEKLY_SHIFT_COUNT,
+      describeIssue('coverage.validation.shiftCount', { max: MAX_WEEKLY_SHIFT_COUNT }),
     ),
 });

@@ -152,7 +152,7 @@ for (const [title, shift, expectedStarts] of [
   });
 }
 
-test('augmenting moves a shift to a colleague to fill an open place', () => {
+test('augmenting moves a shift to a colleague to fill a vacancy', () => {
   const slots = [createShift(0, '15:00', '23:00'), createShift(1, '06:00', '12:00')].map(
     (slot) => ({ ...slot, headcount: 1 }),
   );

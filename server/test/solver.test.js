@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { WEEKDAY_INDEXES } from '@dangbeon/rules/availability.js';
 import {
   compareCosts,
-  countOpenPlaces,
+  countVacancies,
   createGreedyPlan,
   getPlanCosts,
   isPlanValid,
@@ -51,7 +51,7 @@ function listValidPlans(problem) {
     const selections = listValidSelections(problem.slots, candidate);
     plans = plans
       .flatMap((plan) => selections.map((selection) => [...plan, selection]))
-      .filter((plan) => countOpenPlaces(problem, plan).every((openCount) => openCount >= 0));
+      .filter((plan) => countVacancies(problem, plan).every((openCount) => openCount >= 0));
   }
   return plans;
 }

@@ -7,7 +7,7 @@ import {
   MORNING_SHIFT,
   sendCheckAt,
   setTime,
-  startWorkplace,
+  startScheduledWorkplace,
   toIso,
   TOUCHING_SHIFTS,
 } from '../support/attendance.js';
@@ -24,7 +24,7 @@ function countPushes(api, user, title) {
 }
 
 test('A5: a record closes two hours after its shift, even if the job runs later', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await sendCheckAt(workplace, 'in', '09:00');
   await setTime(workplace, '14:00');
   await setTime(workplace, '20:00');
@@ -34,7 +34,7 @@ test('A5: a record closes two hours after its shift, even if the job runs later'
 });
 
 test('A13: a check-out two days later is refused and changes nothing', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await sendCheckAt(workplace, 'in', '09:00');
   await assert.rejects(sendCheckAt(workplace, 'out', '09:00', { date: addDays(MONDAY, 2) }), {
     status: 422,
@@ -43,14 +43,14 @@ test('A13: a check-out two days later is refused and changes nothing', async (t)
 });
 
 test('a check-out later than the automatic one replaces it and stays flagged', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await sendCheckAt(workplace, 'in', '09:00');
   await sendCheckAt(workplace, 'out', '16:00');
   await assertRecords(workplace, [{ checkOut: toIso('16:00'), flags: ['lateCheckOut'] }]);
 });
 
 test('an automatic check-out asks the owner for a review once', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await sendCheckAt(workplace, 'in', '09:00');
   await setTime(workplace, '15:00');
   await setTime(workplace, '15:01');
@@ -58,7 +58,7 @@ test('an automatic check-out asks the owner for a review once', async (t) => {
 });
 
 test('an automatic check-out resets the edited mark of an open record', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const { id } = await sendCheckAt(workplace, 'in', '09:20');
   await workplace.owner.patch(`/attendance/${id}`, { checkIn: toIso('09:00'), reason: 'Was here' });
   await setTime(workplace, '15:00');
@@ -66,14 +66,14 @@ test('an automatic check-out resets the edited mark of an open record', async (t
 });
 
 test('a touching shift is not absent while the earlier check-in is open', async (t) => {
-  const workplace = await startWorkplace(t, TOUCHING_SHIFTS);
+  const workplace = await startScheduledWorkplace(t, TOUCHING_SHIFTS);
   await sendCheckAt(workplace, 'in', '09:00');
   await setTime(workplace, '18:59');
   await assertRecords(workplace, [{ state: 'working' }]);
 });
 
 test('touching shifts close two hours after the last one', async (t) => {
-  const workplace = await startWorkplace(t, TOUCHING_SHIFTS);
+  const workplace = await startScheduledWorkplace(t, TOUCHING_SHIFTS);
   await sendCheckAt(workplace, 'in', '09:00');
   await setTime(workplace, '22:00');
   await assertRecords(workplace, [
@@ -83,7 +83,7 @@ test('touching shifts close two hours after the last one', async (t) => {
 });
 
 test('a touching shift that the worker never reached is absent', async (t) => {
-  const workplace = await startWorkplace(t, TOUCHING_SHIFTS);
+  const workplace = await startScheduledWorkplace(t, TOUCHING_SHIFTS);
   await sendCheckAt(workplace, 'in', '09:00');
   await sendCheckAt(workplace, 'out', '13:00:40');
   await setTime(workplace, '17:00');
@@ -91,7 +91,7 @@ test('a touching shift that the worker never reached is absent', async (t) => {
 });
 
 test('unscheduled work closes after 12 hours', async (t) => {
-  const workplace = await startWorkplace(t, []);
+  const workplace = await startScheduledWorkplace(t, []);
   await sendCheckAt(workplace, 'in', '09:00', { unscheduled: true });
   await setTime(workplace, '23:00');
   await assertRecords(workplace, [
@@ -100,7 +100,7 @@ test('unscheduled work closes after 12 hours', async (t) => {
 });
 
 test('a shift without a check-in is absent from its end', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await setTime(workplace, '12:59:59');
   await assertRecords(workplace, []);
   await setTime(workplace, '13:00');
@@ -108,14 +108,14 @@ test('a shift without a check-in is absent from its end', async (t) => {
 });
 
 test('drafts and open shifts are never absent', async (t) => {
-  const workplace = await startWorkplace(t, [{ workerId: null }]);
+  const workplace = await startScheduledWorkplace(t, [{ workerId: null }]);
   await addDraftShift(workplace);
   await setTime(workplace, '14:00');
   await assertRecords(workplace, []);
 });
 
 test('a shift published weeks after its date is still marked absent', async (t) => {
-  const workplace = await startWorkplace(t, []);
+  const workplace = await startScheduledWorkplace(t, []);
   await setTime(workplace, '09:00');
   await addPublishedShift(workplace, { date: '2027-02-01' });
   await setTime(workplace, '09:01');
@@ -123,7 +123,7 @@ test('a shift published weeks after its date is still marked absent', async (t) 
 });
 
 test('the owner is told of a no-show once, after 10 minutes', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const counts = [];
   for (const time of ['09:09:59', '09:10', '09:30', '14:00']) {
     await setTime(workplace, time);
@@ -143,7 +143,7 @@ const SHIFT_CHANGES = {
 
 for (const [change, changeShift] of Object.entries(SHIFT_CHANGES)) {
   test(`an absence disappears when its shift is ${change}`, async (t) => {
-    const workplace = await startWorkplace(t, [MORNING_SHIFT]);
+    const workplace = await startScheduledWorkplace(t, [MORNING_SHIFT]);
     await setTime(workplace, '14:00');
     await changeShift(workplace, `/shifts/${workplace.shifts[0].id}`);
     await assertRecords(workplace, []);

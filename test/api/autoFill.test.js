@@ -9,7 +9,7 @@ import {
   createWorkplace,
   hireWorker,
   MONDAY,
-  startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 import { createDayMask, WEEK_START } from '../support/seededWeeks.js';
 
@@ -17,7 +17,7 @@ const MONDAY_AND_TUESDAY = { headcounts: [1, 1, 0, 0, 0, 0, 0] };
 const EIGHT_HOURS_DAILY = { end: '18:00', breakMin: 60, headcounts: [1, 1, 1, 1, 1, 1, 1] };
 
 async function createWorkplaceWithNeed(t, need, options) {
-  const workplace = await createWorkplace(await startTestApi(t), options);
+  const workplace = await startWorkplace(t, options);
   await saveNeeds(workplace, need);
   return workplace;
 }
@@ -36,7 +36,7 @@ function getNeeds({ owner, store }) {
 }
 
 test('needs are taken from last week until they are saved', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   await addPublishedShift(await addColleague(workplace));
   await addPublishedShift(workplace, { date: '2027-03-14' });
@@ -48,7 +48,7 @@ test('needs are taken from last week until they are saved', async (t) => {
 });
 
 test('cover for a no-show does not double the need', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addPublishedShift(workplace, { start: '07:00', end: '11:00' });
   await workplace.owner.post(`/shifts/${shift.id}/cover`);
   assert.equal((await getNeeds(workplace)).items[0].headcounts[0], 1);
@@ -74,13 +74,13 @@ for (const [title, needs, message] of [
   ['a break as long as the shift', [{ breakMin: 240 }], /break must be shorter/],
 ]) {
   test(`needs with ${title} are refused`, async (t) => {
-    const workplace = await createWorkplace(await startTestApi(t));
+    const workplace = await startWorkplace(t);
     await assert.rejects(saveNeeds(workplace, ...needs), { status: 422, message });
   });
 }
 
 test('without preferences auto-fill repeats last week as drafts', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const colleague = await addColleague(workplace, { name: 'Lee Jia' });
   await addPublishedShift(colleague);
   await addPublishedShift(workplace, { date: '2027-03-09' });
@@ -195,7 +195,7 @@ test('a plan is discarded if the week changes during the solve', async (t) => {
 });
 
 test('auto-fill without needs says what is missing', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await assert.rejects(autoFillWeek(workplace), { status: 422, code: 'coverage.noNeeds' });
 });
 

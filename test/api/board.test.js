@@ -7,7 +7,7 @@ import {
   sendAlternatingChecks,
   sendCheckAt,
   setTime,
-  startWorkplace,
+  startScheduledWorkplace,
   toIso,
   TOUCHING_SHIFTS,
   TUESDAY,
@@ -105,7 +105,7 @@ const BOARD_CASES = [
 
 for (const { title, shifts, checks = [], at, status, overdue = false, counts } of BOARD_CASES) {
   test(`board: ${title}`, async (t) => {
-    const workplace = await startWorkplace(t, shifts);
+    const workplace = await startScheduledWorkplace(t, shifts);
     await sendAlternatingChecks(workplace, checks);
     await setTime(workplace, ...at);
     const board = await getBoard(workplace);
@@ -115,20 +115,20 @@ for (const { title, shifts, checks = [], at, status, overdue = false, counts } o
 }
 
 test('the board reports last night’s absence after the shift has ended', async (t) => {
-  const workplace = await startWorkplace(t, [NIGHT_SHIFT]);
+  const workplace = await startScheduledWorkplace(t, [NIGHT_SHIFT]);
   await setTime(workplace, '07:00', TUESDAY);
   const { items } = await getBoard(workplace);
   assert.deepEqual(items[0].lastNight, { status: 'absent', checkOut: null });
 });
 
 test('the board names the next instant at which time alone changes it', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await setTime(workplace, '09:00');
   assert.equal((await getBoard(workplace)).changesAt, toIso('09:05:01'));
 });
 
 test('former staff stay on the board only if they worked today', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const colleague = await addColleague(workplace);
   await sendCheckAt(workplace, 'in', '09:00');
   for (const { owner, membership } of [workplace, colleague])
@@ -141,12 +141,12 @@ test('former staff stay on the board only if they worked today', async (t) => {
 });
 
 test('staff cannot read the board', async (t) => {
-  const { store, worker } = await startWorkplace(t);
+  const { store, worker } = await startScheduledWorkplace(t);
   await assert.rejects(worker.get(`/stores/${store.id}/board`), { status: 403 });
 });
 
 test('a check reaches the owner’s socket with its state and times', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const connection = await openSocket(workplace.api, workplace.owner);
   await sendCheckAt(workplace, 'in', '09:00');
   assertFields((await connection.waitForFrame('attendance.changed')).data, {
@@ -159,7 +159,7 @@ test('a check reaches the owner’s socket with its state and times', async (t) 
 });
 
 test('a check does not reach a colleague’s socket', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const connection = await openSocket(workplace.api, (await addColleague(workplace)).worker);
   await sendCheckAt(workplace, 'in', '09:00');
   assert.deepEqual(await connection.listReceivedTypes(), []);

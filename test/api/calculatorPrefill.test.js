@@ -10,6 +10,7 @@ import {
   hireWorker,
   MONDAY,
   startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
@@ -28,7 +29,7 @@ function runStoreCalculation({ owner, store }, kind, fields) {
 }
 
 test('partial records state their coverage and require the remaining pay', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workDays(workplace, 5);
   const { coverage, missingFields } = await getOwnPrefill(workplace, 'severance');
   assert.deepEqual([coverage.recordedDays, coverage.windowDays], [5, 90]);
@@ -36,33 +37,33 @@ test('partial records state their coverage and require the remaining pay', async
 });
 
 test('records that cover the whole window leave no input missing', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   for (const date of [MONDAY, '2027-04-26', '2027-06-14']) await workDays(workplace, 4, { date });
   assert.deepEqual((await getOwnPrefill(workplace, 'severance')).missingFields, []);
 });
 
 test('the prefilled pay includes what the law adds', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(workplace, { end: '19:00' });
   assert.equal((await getOwnPrefill(workplace, 'severance')).inputs.threeMonthPay, 110_000);
 });
 
 test('weeks without a record do not lower the average hours', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workDays(workplace, 5);
   await workplace.api.clock.set('2027-04-20T09:00:00+09:00');
   assert.equal((await getOwnPrefill(workplace, 'severance')).inputs.weeklyHours, 20);
 });
 
 test('the unfinished week does not lower the average hours', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workDays(workplace, 5);
   await workShift(workplace, { date: '2027-03-15' });
   assert.equal((await getOwnPrefill(workplace, 'severance')).inputs.weeklyHours, 20);
 });
 
 test('a late check-in does not lower the average hours', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const record = await workShift(workplace);
   await workplace.owner.patch(`/attendance/${record.id}`, {
     checkIn: '2027-03-08T09:10:00+09:00',
@@ -72,7 +73,7 @@ test('a late check-in does not lower the average hours', async (t) => {
 });
 
 test('the unemployment inputs come from the records and the profile', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t), {
+  const workplace = await startWorkplace(t, {
     worker: { birthDate: '2002-03-15' },
     terms: { insurance: 'fourInsurances', startDate: '2026-03-15' },
   });
@@ -101,18 +102,18 @@ test('only the worker’s own prefill counts insured time at another store', asy
 });
 
 test('a colleague cannot read a prefill', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { worker: colleague } = await addColleague(workplace);
   await assert.rejects(getPrefill(colleague, workplace.membership, 'weekly'), { status: 403 });
 });
 
 test('a worker cannot run a store-wide calculation', async (t) => {
-  const { store, worker } = await createWorkplace(await startTestApi(t));
+  const { store, worker } = await startWorkplace(t);
   await assert.rejects(runStoreCalculation({ owner: worker, store }, 'weekly'), { status: 403 });
 });
 
 test('a store-wide run sums prefilled and overridden people', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { membership } = await addColleague(workplace);
   await publishDays(workplace, 5);
   const overrides = [{ membershipId: membership.id, inputs: WEEKLY_INPUTS }];
@@ -121,14 +122,14 @@ test('a store-wide run sums prefilled and overridden people', async (t) => {
 });
 
 test('a person with missing inputs is incomplete, not 0', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { people, incompleteCount } = await runStoreCalculation(workplace, 'severance');
   assert.deepEqual([people[0].result, incompleteCount], [null, 1]);
 });
 
 test('a person employed under a year needs no pay to get 0', async (t) => {
   const terms = { startDate: '2027-01-01' };
-  const workplace = await createWorkplace(await startTestApi(t), { terms });
+  const workplace = await startWorkplace(t, { terms });
   const { people } = await runStoreCalculation(workplace, 'severance');
   assert.equal(people[0].result, 0);
 });
@@ -144,7 +145,7 @@ test('an override for another store’s membership is refused', async (t) => {
 });
 
 test('erasing a worker removes them from a store-wide run and its total', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { api, owner, worker } = workplace;
   await publishDays(workplace, 5);
   const { id } = await runStoreCalculation(workplace, 'weekly');

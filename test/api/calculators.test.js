@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApiClient } from '../../dev/apiClient.js';
-import { createWorker, createWorkplace, startTestApi } from '../support/scenario.js';
+import { createWorker, startTestApi, startWorkplace } from '../support/scenario.js';
 
 const SEVERANCE_INPUTS = {
   startDate: '2024-03-01',
@@ -150,7 +150,7 @@ test('a saved run reopens in the language of the request', async (t) => {
 });
 
 test('an owner cannot read a worker’s run about the owner’s store', async (t) => {
-  const { owner, worker, membership } = await createWorkplace(await startTestApi(t));
+  const { owner, worker, membership } = await startWorkplace(t);
   const body = { kind: 'weekly', inputs: WEEKLY_INPUTS, membershipId: membership.id };
   const { id } = await worker.post('/calculations', body);
   await assert.rejects(owner.get(`/calculations/${id}`), { status: 403 });

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listTexts, postText } from '../support/messenger.js';
-import { addColleague, createWorker, createWorkplace, startTestApi } from '../support/scenario.js';
+import { addColleague, createWorker, startWorkplace } from '../support/scenario.js';
 import { openSocket } from '../support/socket.js';
 
 async function startTeam(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { worker: colleague } = await addColleague(workplace, { name: 'Lee Hana' });
   const endEmployment = () => workplace.owner.post(`/memberships/${workplace.membership.id}/end`);
   return { ...workplace, colleague, endEmployment };

@@ -7,14 +7,14 @@ import {
   MORNING_SHIFT,
   sendCheckAt,
   setTime,
-  startWorkplace,
+  startScheduledWorkplace,
 } from '../support/attendance.js';
 import { createStore, GPS_PROOF, sendCheck } from '../support/scenario.js';
 
 const PLACEHOLDER_BSSID = '02:00:00:00:00:00';
 
 async function startAtShiftStart(t, store) {
-  const workplace = await startWorkplace(t, [MORNING_SHIFT], { store });
+  const workplace = await startScheduledWorkplace(t, [MORNING_SHIFT], { store });
   await setTime(workplace, '09:00');
   return workplace;
 }

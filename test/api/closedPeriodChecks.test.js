@@ -5,7 +5,7 @@ import {
   MORNING_SHIFT,
   sendQueuedCheck,
   setTime,
-  startWorkplace,
+  startScheduledWorkplace,
   toIso,
   TUESDAY,
 } from '../support/attendance.js';
@@ -15,7 +15,7 @@ const reason = 'Checked with the worker';
 
 /** Monday is the last day of its pay period, which closes before the day's checks arrive. */
 async function syncAfterClosing(t) {
-  const workplace = await startWorkplace(t, [MORNING_SHIFT], { store: { payday: 9 } });
+  const workplace = await startScheduledWorkplace(t, [MORNING_SHIFT], { store: { payday: 9 } });
   await setTime(workplace, '10:00', TUESDAY);
   await workplace.owner.post(`/stores/${workplace.store.id}/payroll/close`, { date: MONDAY });
   await sendQueuedCheck(workplace, 'in', '09:00');

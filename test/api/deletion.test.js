@@ -5,20 +5,16 @@ import { signIn } from '../../dev/apiClient.js';
 import {
   addPublishedShift,
   createWorker,
-  createWorkplace,
+  eraseAccount,
   listPushes,
   MONDAY,
   startTestApi,
+  startWorkplace,
   STORE_INPUT,
   workShift,
 } from '../support/scenario.js';
 
 const GRACE_PERIOD_MS = 30 * DAY_MS;
-
-async function eraseAccount(api, user) {
-  const { erasesAt } = await user.post('/me/deletion');
-  await api.clock.set(erasesAt);
-}
 
 async function listNearbyStores(user) {
   const { lat, lng } = STORE_INPUT;
@@ -26,7 +22,7 @@ async function listNearbyStores(user) {
 }
 
 test('the account works until 30 days after the request', async (t) => {
-  const { api, worker } = await createWorkplace(await startTestApi(t));
+  const { api, worker } = await startWorkplace(t);
   await worker.post('/me/deletion');
   await api.clock.set(api.clock.now() + GRACE_PERIOD_MS - 1);
   assert.equal((await worker.get('/me')).name, 'Kim Minsu');
@@ -35,14 +31,14 @@ test('the account works until 30 days after the request', async (t) => {
 });
 
 test('a repeated request keeps the first date', async (t) => {
-  const { api, worker } = await createWorkplace(await startTestApi(t));
+  const { api, worker } = await startWorkplace(t);
   const { erasesAt } = await worker.post('/me/deletion');
   await api.clock.set(api.clock.now() + DAY_MS);
   assert.equal((await worker.post('/me/deletion')).erasesAt, erasesAt);
 });
 
 test('a cancelled request erases nothing', async (t) => {
-  const { api, worker } = await createWorkplace(await startTestApi(t));
+  const { api, worker } = await startWorkplace(t);
   await worker.post('/me/deletion');
   await worker.delete('/me/deletion');
   await api.clock.set(api.clock.now() + GRACE_PERIOD_MS);
@@ -50,19 +46,19 @@ test('a cancelled request erases nothing', async (t) => {
 });
 
 test('the request is confirmed by mail, with its date', async (t) => {
-  const { api, worker } = await createWorkplace(await startTestApi(t));
+  const { api, worker } = await startWorkplace(t);
   await worker.post('/me/deletion');
   assert.match(api.mail.sent.findLast((mail) => mail.to === worker.email).text, /Apr 7, 2027/);
 });
 
 test('the employer is told the date', async (t) => {
-  const { api, owner, worker } = await createWorkplace(await startTestApi(t));
+  const { api, owner, worker } = await startWorkplace(t);
   await worker.post('/me/deletion');
   assert.match(listPushes(api, owner).at(-1).body, /From Apr 7, 2027 their records at Cafe Moa/);
 });
 
 test('an erased worker is former staff, labelled in the employer’s language', async (t) => {
-  const { api, owner, store, worker } = await createWorkplace(await startTestApi(t));
+  const { api, owner, store, worker } = await startWorkplace(t);
   await owner.patch('/me', { language: 'ko' });
   await eraseAccount(api, worker);
   const { items } = await owner.get(`/stores/${store.id}/memberships`, { status: 'ended' });
@@ -73,7 +69,7 @@ test('an erased worker is former staff, labelled in the employer’s language', 
 });
 
 test('erasure cancels the worker’s later shifts', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { api, owner, store, worker } = workplace;
   const { weekStart } = await addPublishedShift(workplace, { date: '2027-04-12' });
   await eraseAccount(api, worker);
@@ -81,7 +77,7 @@ test('erasure cancels the worker’s later shifts', async (t) => {
 });
 
 test('erasure withdraws a pending application', async (t) => {
-  const { api, owner, store } = await createWorkplace(await startTestApi(t));
+  const { api, owner, store } = await startWorkplace(t);
   const applicant = await createWorker(api);
   await applicant.post(`/stores/${store.id}/applications`, { message: 'Hello' });
   await eraseAccount(api, applicant);
@@ -96,7 +92,7 @@ test('the address of an erased account starts a new account', async (t) => {
 });
 
 test('an owner’s stores are hidden from the request until its cancellation', async (t) => {
-  const { owner, worker } = await createWorkplace(await startTestApi(t));
+  const { owner, worker } = await startWorkplace(t);
   await owner.post('/me/deletion');
   assert.equal((await listNearbyStores(worker)).length, 0);
   await owner.delete('/me/deletion');
@@ -104,19 +100,19 @@ test('an owner’s stores are hidden from the request until its cancellation', a
 });
 
 test('staff are told when their owner asks for deletion', async (t) => {
-  const { api, owner, worker } = await createWorkplace(await startTestApi(t));
+  const { api, owner, worker } = await startWorkplace(t);
   await owner.post('/me/deletion');
   assert.equal(listPushes(api, worker).at(-1).title, 'Cafe Moa is leaving Dangbeon');
 });
 
 test('erasing an owner ends the employment of their staff', async (t) => {
-  const { api, owner, worker } = await createWorkplace(await startTestApi(t));
+  const { api, owner, worker } = await startWorkplace(t);
   await eraseAccount(api, owner);
   assert.deepEqual((await worker.get('/stores')).items, []);
 });
 
 test('the staff of an erased owner keep their pay', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(workplace);
   await eraseAccount(workplace.api, workplace.owner);
   const { total } = await workplace.worker.get('/pay', { date: MONDAY });

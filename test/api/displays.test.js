@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApiClient, signIn } from '../../dev/apiClient.js';
-import { assertFields, setTime, startWorkplace, toIso } from '../support/attendance.js';
+import { assertFields, setTime, startScheduledWorkplace, toIso } from '../support/attendance.js';
 import { createStore } from '../support/scenario.js';
 import { connectSocket } from '../support/socket.js';
 
 /** Signs the owner in on a second device, and turns that device into the store's display. */
 async function startWithDisplay(t) {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const { api, owner, store } = workplace;
   const storePath = `/stores/${store.id}`;
   const tablet = await signIn(api, owner.email);

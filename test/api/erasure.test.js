@@ -11,9 +11,10 @@ import {
   createOwner,
   createStore,
   createWorker,
-  createWorkplace,
+  eraseAccount,
   MONDAY,
   startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
@@ -105,10 +106,6 @@ async function createUsedWorkplace(api) {
   return workplace;
 }
 
-async function eraseAccount(api, user) {
-  await api.clock.set((await user.post('/me/deletion')).erasesAt);
-}
-
 for (const [role, personalValues] of [
   ['worker', [...Object.values(WORKER), WORKER_WORDS]],
   ['owner', [...Object.values(OWNER), OWNER_WORDS]],
@@ -135,7 +132,7 @@ test('erasing a worker leaves the owner’s totals unchanged', async (t) => {
 });
 
 test('an archived store takes no correction, since nobody could decide it', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { api, owner, store, worker } = workplace;
   const { id, checkIn, checkOut } = await workShift(workplace);
   await eraseAccount(api, owner);
@@ -150,7 +147,7 @@ test('an archived store takes no correction, since nobody could decide it', asyn
 });
 
 test('erasure deletes the person’s photo files and no others', async (t) => {
-  const { api, owner, store, worker } = await createWorkplace(await startTestApi(t));
+  const { api, owner, store, worker } = await startWorkplace(t);
   const { photoDirectory } = api.context.settings;
   await addProfilePhoto(owner);
   const ownerFileNames = await readdir(photoDirectory);

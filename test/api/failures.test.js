@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { checkInput } from '@dangbeon/rules/inputs/attendance.js';
 import { submitCheck } from '@dangbeon/server/domains/attendance/checks.js';
 import sharp from 'sharp';
-import { listRecords, setTime, startWorkplace } from '../support/attendance.js';
+import { listRecords, setTime, startScheduledWorkplace } from '../support/attendance.js';
 import { listTexts, postPhoto, postText } from '../support/messenger.js';
 import { addColleague, addPublishedShift, GPS_PROOF, sendCheck } from '../support/scenario.js';
 import { openSocket } from '../support/socket.js';
@@ -18,7 +18,7 @@ const MAIL_FAILURE = { status: 503, code: 'auth.mailFailed' };
 const CLOSE_ABNORMAL = 1006;
 
 test('a check-in that fails halfway leaves nothing, and the others of its commit stay', async (t) => {
-  const first = await startWorkplace(t, []);
+  const first = await startScheduledWorkplace(t, []);
   const workplaces = [first, await addColleague(first), await addColleague(first)];
   for (const workplace of workplaces) await addPublishedShift(workplace);
   await setTime(first, '09:00');
@@ -120,7 +120,7 @@ test('with a dead SMTP server', async (t) => {
 });
 
 test('a socket that stops reading is dropped, and the user’s other socket stays', async (t) => {
-  const { api, owner } = await startWorkplace(t, []);
+  const { api, owner } = await startScheduledWorkplace(t, []);
   const [stalled, reading] = [await openSocket(api, owner), await openSocket(api, owner)];
   stalled.socket.pause();
 

@@ -4,9 +4,9 @@ import {
   createOwner,
   createStore,
   createWorker,
-  createWorkplace,
   listPushes,
   startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 
 async function createVacancy(t, storeFields) {
@@ -144,7 +144,7 @@ describe('re-hiring', () => {
   const TERMS = { hourlyWage: 11_000 };
 
   test('a re-hired worker gets a new membership', async (t) => {
-    const { owner, membership } = await createWorkplace(await startTestApi(t));
+    const { owner, membership } = await startWorkplace(t);
     await owner.post(`/memberships/${membership.id}/end`);
     const rehired = await owner.post(`/memberships/${membership.id}/rehire`, TERMS);
     assert.notEqual(rehired.id, membership.id);
@@ -152,14 +152,14 @@ describe('re-hiring', () => {
   });
 
   test('a current worker cannot be re-hired', async (t) => {
-    const { owner, membership } = await createWorkplace(await startTestApi(t));
+    const { owner, membership } = await startWorkplace(t);
     await assert.rejects(owner.post(`/memberships/${membership.id}/rehire`, TERMS), {
       status: 409,
     });
   });
 
   test('re-hiring accepts the worker’s pending application', async (t) => {
-    const { owner, worker, store, membership } = await createWorkplace(await startTestApi(t));
+    const { owner, worker, store, membership } = await startWorkplace(t);
     await owner.post(`/memberships/${membership.id}/end`);
     await worker.post(`/stores/${store.id}/applications`);
     await owner.post(`/memberships/${membership.id}/rehire`, TERMS);

@@ -1,18 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listTexts, postText, seedMessages } from '../support/messenger.js';
-import {
-  addColleague,
-  createStore,
-  createWorkplace,
-  listPushes,
-  startTestApi,
-} from '../support/scenario.js';
+import { addColleague, createStore, listPushes, startWorkplace } from '../support/scenario.js';
 import { openSocket } from '../support/socket.js';
-
-async function startWorkplace(t) {
-  return createWorkplace(await startTestApi(t));
-}
 
 test('hiring gives the worker the team channel and a one-to-one with the owner', async (t) => {
   const { owner, store, worker } = await startWorkplace(t);

@@ -9,13 +9,9 @@ import {
   createWorkplace,
   listPushes,
   startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 import { openSocket } from '../support/socket.js';
-
-/** The worker starts with one unread notification, "You are hired". */
-async function startWorkplace(t) {
-  return createWorkplace(await startTestApi(t));
-}
 
 async function listTitles(user, path = '/notifications', query = {}) {
   return (await user.get(path, query)).items.map((notification) => notification.title);

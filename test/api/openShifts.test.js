@@ -6,11 +6,10 @@ import {
   addDraftShift,
   addPublishedShift,
   createWorker,
-  createWorkplace,
   listPushes,
   MONDAY,
   sendCheck,
-  startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 import { createDayMask } from '../support/seededWeeks.js';
 
@@ -26,7 +25,7 @@ function countOffers({ api, worker }) {
 
 /** The worker has missed the first 12 minutes of Monday 09:00–13:00, and a colleague is free. */
 async function createNoShow(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const colleague = await addColleague(workplace, { name: 'Lee Jia' });
   const shift = await addPublishedShift(workplace);
   await workplace.api.clock.set('2027-03-08T09:12:00+09:00');
@@ -34,7 +33,7 @@ async function createNoShow(t) {
 }
 
 test('twenty simultaneous claims leave exactly one holder', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const staff = await Promise.all(Array.from({ length: 20 }, () => addColleague(workplace)));
   const shift = await addOpenShift(workplace);
   const results = await Promise.allSettled(staff.map((member) => claimShift(member, shift)));
@@ -46,7 +45,7 @@ test('twenty simultaneous claims leave exactly one holder', async (t) => {
 });
 
 test('publishing an open shift notifies only the staff who are free', async (t) => {
-  const free = await createWorkplace(await startTestApi(t));
+  const free = await startWorkplace(t);
   const unavailable = await addColleague(free);
   const occupied = await addColleague(free);
   const onLeave = await addColleague(free);
@@ -59,7 +58,7 @@ test('publishing an open shift notifies only the staff who are free', async (t) 
 });
 
 test('a repeated claim tells the owner once', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addOpenShift(workplace);
   await claimShift(workplace, shift);
   await claimShift(workplace, shift);
@@ -73,46 +72,46 @@ test('a repeated claim tells the owner once', async (t) => {
 });
 
 test('a worker may claim outside their own availability', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workplace.worker.put('/me/availability', { hourMask: createDayMask([]) });
   const claimed = await claimShift(workplace, await addOpenShift(workplace));
   assert.equal(claimed.workerId, workplace.worker.id);
 });
 
 test('a claim that overlaps the worker’s own shift is refused', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace, { start: '12:00', end: '16:00' });
   const shift = await addOpenShift(workplace);
   await assert.rejects(claimShift(workplace, shift), { status: 409, code: 'coverage.overlap' });
 });
 
 test('a minor cannot claim night hours', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t), { worker: MINOR });
+  const workplace = await startWorkplace(t, { worker: MINOR });
   const shift = await addOpenShift(workplace, { start: '19:00', end: '23:00' });
   await assert.rejects(claimShift(workplace, shift), { status: 422, code: 'coverage.nightLimit' });
 });
 
 test('an open draft cannot be claimed', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const draft = await addDraftShift(workplace, { workerId: null });
   await assert.rejects(claimShift(workplace, draft), { code: 'coverage.notOffered' });
 });
 
 test('only staff of the store can claim', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const worker = await createWorker(workplace.api);
   await assert.rejects(claimShift({ worker }, await addOpenShift(workplace)), { status: 403 });
 });
 
 test('a shift that is almost over cannot be claimed', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addOpenShift(workplace);
   await workplace.api.clock.set('2027-03-08T12:30:00+09:00');
   await assert.rejects(claimShift(workplace, shift), { code: 'coverage.tooLate' });
 });
 
 test('the list of open shifts pages without gaps or repeats', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await Promise.all(Array.from({ length: 54 }, () => addDraftShift(workplace, { workerId: null })));
   await addOpenShift(workplace, { date: '2027-03-09' });
   const first = await workplace.worker.get('/me/open-shifts');
@@ -181,7 +180,7 @@ test('only the owner can offer cover', async (t) => {
 });
 
 test('cover for confirmed leave offers the cancelled shift’s hours', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addPublishedShift(workplace, { date: '2027-03-10' });
   await grantLeave(workplace, shift.date);
   const { offer } = await workplace.owner.post(`/shifts/${shift.id}/cover`);
@@ -192,7 +191,7 @@ test('cover for confirmed leave offers the cancelled shift’s hours', async (t)
 });
 
 test('a shift that nobody has missed gets no cover', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addPublishedShift(workplace);
   await assert.rejects(workplace.owner.post(`/shifts/${shift.id}/cover`), {
     code: 'coverage.noCoverNeeded',

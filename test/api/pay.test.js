@@ -7,10 +7,10 @@ import {
   addPublishedShift,
   createStore,
   createWorker,
-  createWorkplace,
   hireWorker,
   sendCheck,
   startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
@@ -32,27 +32,27 @@ test('a worker without a store has a total of 0', async (t) => {
 });
 
 test('published shifts and an attainable allowance are expected, not earned', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await publishDays(workplace, 5);
   const { earned, expected } = await getStorePay(workplace);
   assert.deepEqual([earned.gross, expected.base, expected.weeklyAllowance], [0, 200_000, 40_000]);
 });
 
 test('a draft is not expected', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addDraftShift(workplace);
   assert.equal((await getStorePay(workplace)).expected.minutes, 0);
 });
 
 test('a missed shift is not expected', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   await workplace.api.clock.set('2027-03-08T13:00:00+09:00');
   assert.equal((await getStorePay(workplace)).expected.minutes, 0);
 });
 
 test('an open record is expected from its check-in to the scheduled end', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   await checkInAt(workplace, '09:20');
   const { earned, expected } = await getStorePay(workplace);
@@ -60,14 +60,14 @@ test('an open record is expected from its check-in to the scheduled end', async 
 });
 
 test('open unscheduled work is expected up to the current time', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await checkInAt(workplace, '09:00', { unscheduled: true });
   await workplace.api.clock.set('2027-03-08T10:30:00+09:00');
   assert.equal((await getStorePay(workplace)).expected.minutes, 90);
 });
 
 test('a touching shift stays expected after its end while the record is open', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   await addPublishedShift(workplace, { start: '13:00', end: '17:00' });
   await checkInAt(workplace, '09:00');
@@ -76,7 +76,7 @@ test('a touching shift stays expected after its end while the record is open', a
 });
 
 test('pay from a flagged record is included and marked unconfirmed', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   await checkInAt(workplace, '09:00');
   await workplace.api.clock.set('2027-03-08T16:00:00+09:00');
@@ -86,7 +86,7 @@ test('pay from a flagged record is included and marked unconfirmed', async (t) =
 });
 
 test('hours at two stores are summed but earn no joint allowance', async (t) => {
-  const first = await createWorkplace(await startTestApi(t));
+  const first = await startWorkplace(t);
   const second = await addSecondJob(first);
   await workDays(first, 2);
   await workDays(second, 2, { date: '2027-03-10' });
@@ -95,14 +95,14 @@ test('hours at two stores are summed but earn no joint allowance', async (t) => 
 });
 
 test('the adjacent dates are the nearest period boundaries of any store', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addSecondJob(workplace, { payday: 10 });
   const { previousDate, nextDate } = await workplace.worker.get('/pay');
   assert.deepEqual([previousDate, nextDate], ['2027-02-28', '2027-03-10']);
 });
 
 test('the previous date leads back to the pay of a store that the worker left', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(workplace);
   await workplace.owner.post(`/memberships/${workplace.membership.id}/end`);
   const { previousDate } = await workplace.worker.get('/pay', { date: '2027-09-01' });
@@ -110,7 +110,7 @@ test('the previous date leads back to the pay of a store that the worker left', 
 });
 
 test('a re-hired worker has one store item with a statement per membership', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(workplace);
   await workplace.owner.post(`/memberships/${workplace.membership.id}/end`);
   await hireWorker(workplace, { hourlyWage: 11_000, startDate: '2027-03-15' });
@@ -120,7 +120,7 @@ test('a re-hired worker has one store item with a statement per membership', asy
 });
 
 test('a worker’s pay excludes a colleague’s records', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(await addColleague(workplace));
   assert.equal((await getStorePay(workplace)).expected.minutes, 0);
 });

@@ -11,9 +11,8 @@ import {
   addColleague,
   addPublishedShift,
   createOwner,
-  createWorkplace,
   listPushes,
-  startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
@@ -29,7 +28,7 @@ async function getDefaultPeriodStart({ owner, store }) {
 }
 
 test('payroll equals the payable amounts of Expected Pay', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t), {
+  const workplace = await startWorkplace(t, {
     terms: { insurance: 'fourInsurances' },
   });
   await workShift(workplace, { start: '12:00', end: '23:00', breakMin: 60 });
@@ -40,7 +39,7 @@ test('payroll equals the payable amounts of Expected Pay', async (t) => {
 });
 
 test('a shift that is only scheduled is not in payroll', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   assert.equal((await getAmounts(workplace)).gross, 0);
 });
@@ -86,7 +85,7 @@ test('the worker is notified of an adjustment', async (t) => {
 });
 
 test('a former worker can get back pay in a later period', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { api, owner, store, membership } = workplace;
   await owner.post(`/memberships/${membership.id}/end`);
   await api.clock.set(PAYDAY_MORNING);
@@ -96,7 +95,7 @@ test('a former worker can get back pay in a later period', async (t) => {
 });
 
 test('Expected Pay lists a former store in the period of its back pay', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { api, owner, worker, store, membership } = workplace;
   await owner.post(`/memberships/${membership.id}/end`);
   await api.clock.set(PAYDAY_MORNING);

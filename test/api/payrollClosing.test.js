@@ -11,10 +11,9 @@ import {
 import {
   addDraftShift,
   addPublishedShift,
-  createWorkplace,
   MONDAY,
   sendCheck,
-  startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
@@ -36,7 +35,7 @@ function editBreak({ owner, record }) {
 
 /** Closes March with one absence, then syncs that shift's queued checks. */
 async function startWithLateChecks(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workShift(workplace);
   await addPublishedShift(workplace, { date: '2027-03-31' });
   await workplace.api.clock.set(PAYDAY_MORNING);
@@ -47,20 +46,20 @@ async function startWithLateChecks(t) {
 }
 
 test('a period cannot be closed on its last day', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await workplace.api.clock.set('2027-03-31T23:59:00+09:00');
   await assert.rejects(closePayroll(workplace), { status: 422, code: 'payroll.periodNotOver' });
 });
 
 test('a night shift that is still running blocks closing', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace, LAST_NIGHT_SHIFT);
   await workplace.api.clock.set('2027-04-01T01:00:00+09:00');
   await assertBlockedBy(workplace, 'runningShift');
 });
 
 test('an open record blocks closing', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace, LAST_NIGHT_SHIFT);
   await workplace.api.clock.set('2027-03-31T22:00:00+09:00');
   await sendCheck(workplace, 'in');
@@ -69,7 +68,7 @@ test('an open record blocks closing', async (t) => {
 });
 
 test('a flagged record blocks closing', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await sendCheck(workplace, 'in', { unscheduled: true });
   await workplace.api.clock.set(PAYDAY_MORNING);
   await assertBlockedBy(workplace, 'flaggedRecord');
@@ -130,7 +129,7 @@ for (const [change, sendRequest] of Object.entries({
 }
 
 test('a closed period also locks the earlier days of its first week', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t), { store: { payday: 10 } });
+  const workplace = await startWorkplace(t, { store: { payday: 10 } });
   const record = await workShift(workplace);
   await workplace.api.clock.set('2027-04-10T10:00:00+09:00');
   await closePayroll(workplace, { date: '2027-03-10' });

@@ -12,7 +12,13 @@ import {
   reopenPayroll,
   startPayday,
 } from '../support/payroll.js';
-import { addColleague, createWorkplace, startTestApi, workShift } from '../support/scenario.js';
+import {
+  addColleague,
+  createWorkplace,
+  startTestApi,
+  startWorkplace,
+  workShift,
+} from '../support/scenario.js';
 
 const FORMULA_NAME = '=1+1';
 const MARKUP = '<b>x</b>';
@@ -152,7 +158,7 @@ test('the PDF of a withdrawn payslip says so', async (t) => {
 });
 
 test('the PDF has a formula for each wage of a period with a raise', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t), { worker: { language: 'ko' } });
+  const workplace = await startWorkplace(t, { worker: { language: 'ko' } });
   const raise = { hourlyWage: 12_000, effectiveFrom: '2027-03-16' };
   await workplace.owner.patch(`/memberships/${workplace.membership.id}`, raise);
   await workShift(workplace);

@@ -16,12 +16,12 @@ import {
   addColleague,
   addPublishedShift,
   createWorker,
-  createWorkplace,
   startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 
 async function startTeam(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const { worker: colleague } = await addColleague(workplace);
   const direct = await workplace.worker.post('/channels', { userId: colleague.id });
   return { ...workplace, colleague, direct };

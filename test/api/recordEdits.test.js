@@ -10,7 +10,7 @@ import {
   sendCheckAt,
   sendQueuedCheck,
   setTime,
-  startWorkplace,
+  startScheduledWorkplace,
   toIso,
   TOUCHING_SHIFTS,
   TUESDAY,
@@ -29,7 +29,7 @@ const reason = 'Seen on the camera';
 
 /** Sends alternating checks at `times`, then moves the clock to 16:00. */
 async function startWithRecord(t, times, shifts = [MORNING_SHIFT]) {
-  const workplace = await startWorkplace(t, shifts);
+  const workplace = await startScheduledWorkplace(t, shifts);
   const record = await sendAlternatingChecks(workplace, times);
   await setTime(workplace, '16:00');
   return { ...workplace, path: `/attendance/${record.id}` };
@@ -111,7 +111,7 @@ test('a check-out against an owner’s edit is refused', async (t) => {
 });
 
 test('an edit to an open record leaves the worker free to check out and return', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const { id } = await sendCheckAt(workplace, 'in', '09:20');
   await setTime(workplace, '12:00');
   await workplace.owner.patch(`/attendance/${id}`, { checkIn: toIso('09:00'), reason });
@@ -121,7 +121,7 @@ test('an edit to an open record leaves the worker free to check out and return',
 });
 
 test('a queued check-in against a record that the owner added is refused', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   await setTime(workplace, '16:00');
   await addRecord(workplace, '09:00', '13:00');
   await assert.rejects(sendQueuedCheck(workplace, 'in', '08:50'), { status: 409 });
@@ -147,7 +147,7 @@ test('a record is reviewed only once', async (t) => {
 });
 
 test('an added record replaces the absence of the shift that it overlaps', async (t) => {
-  const workplace = await startWorkplace(t, [{ ...MORNING_SHIFT, breakMin: 30 }]);
+  const workplace = await startScheduledWorkplace(t, [{ ...MORNING_SHIFT, breakMin: 30 }]);
   await setTime(workplace, '16:00');
   await addRecord(workplace, '09:00', '13:00');
   await assertRecords(workplace, [
@@ -156,7 +156,7 @@ test('an added record replaces the absence of the shift that it overlaps', async
 });
 
 test('an added record that spans touching shifts attends both', async (t) => {
-  const workplace = await startWorkplace(t, TOUCHING_SHIFTS);
+  const workplace = await startScheduledWorkplace(t, TOUCHING_SHIFTS);
   await setTime(workplace, '18:00');
   await addRecord(workplace, '09:00', '17:00');
   await assertRecords(workplace, [{ minutes: 240 }, { minutes: 240 }]);
@@ -190,7 +190,7 @@ test('a voided record keeps its history after its shift is cancelled', async (t)
 });
 
 test('after a void, only a check-in made later is accepted', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const { id } = await sendCheckAt(workplace, 'in', '09:00');
   await workplace.owner.post(`/attendance/${id}/void`, { reason });
   await setTime(workplace, '09:30');
@@ -218,7 +218,7 @@ test('a worker’s list of a day leaves out their colleagues', async (t) => {
 });
 
 test('flagged records are paged, newest first', async (t) => {
-  const workplace = await startWorkplace(t, []);
+  const workplace = await startScheduledWorkplace(t, []);
   const dates = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => addDays(MONDAY, index));
   for (const date of dates)
     await sendCheckAt(workplace, 'in', '09:00', { date, unscheduled: true });
@@ -249,7 +249,7 @@ test('a check-out keeps an edited record whose check-in lies in the next touchin
 });
 
 test('a record can be edited after its worker helped out at another store meanwhile', async (t) => {
-  const workplace = await startWorkplace(t);
+  const workplace = await startScheduledWorkplace(t);
   const otherWorkplace = { ...workplace, store: await createStore(workplace.owner) };
   await hireWorker(otherWorkplace);
   await sendAlternatingChecks(workplace, ['09:00', '10:00']);

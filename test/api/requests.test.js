@@ -6,10 +6,9 @@ import {
   addDraftShift,
   addPublishedShift,
   createStore,
-  createWorkplace,
   hireWorker,
   MONDAY,
-  startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 import {
@@ -23,10 +22,6 @@ import {
 } from '../support/scheduling.js';
 
 const MONDAY_EVENING = '2027-03-08T18:00:00+09:00';
-
-async function startWorkplace(t) {
-  return createWorkplace(await startTestApi(t));
-}
 
 async function listMondayRecords({ owner, store }) {
   return (await owner.get(`/stores/${store.id}/attendance`, { date: MONDAY })).items;

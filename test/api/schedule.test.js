@@ -6,18 +6,13 @@ import {
   addPublishedShift,
   createOwner,
   createStore,
-  createWorkplace,
   hireWorker,
   listPushes,
   MONDAY,
-  startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 import { grantDayOff, listPushBodies, listWeekShifts, NEXT_MONDAY } from '../support/scheduling.js';
-
-async function startWorkplace(t, options) {
-  return createWorkplace(await startTestApi(t), options);
-}
 
 async function addSecondJob({ api, worker }) {
   const owner = await createOwner(api);

@@ -6,12 +6,13 @@ import {
   addPublishedShift,
   createWorkplace,
   startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 import { copyWeek, grantDayOff, NEXT_MONDAY, publishMornings } from '../support/scheduling.js';
 
 /** Of five shifts, Monday's clashes next week, Tuesday's falls on leave and Friday's is a leaver's. */
 async function createObstructedWeek(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const leaver = await addColleague(workplace);
   await publishMornings(workplace, 4);
   await addPublishedShift(leaver, { date: '2027-03-12' });
@@ -40,7 +41,7 @@ test('S5: copying again adds nothing', async (t) => {
 });
 
 test('copying again does not restore a copy that was moved', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addPublishedShift(workplace);
   const [copy] = (await copyWeek(workplace)).items;
   await workplace.owner.patch(`/shifts/${copy.id}`, { date: '2027-03-16' });
@@ -48,7 +49,7 @@ test('copying again does not restore a copy that was moved', async (t) => {
 });
 
 test('identical open shifts are each copied once', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addDraftShift(workplace, { workerId: null });
   await addDraftShift(workplace, { workerId: null });
   const results = await Promise.all([copyWeek(workplace), copyWeek(workplace)]);
@@ -56,7 +57,7 @@ test('identical open shifts are each copied once', async (t) => {
 });
 
 test('the cover for a no-show is not copied', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const shift = await addPublishedShift(workplace);
   await workplace.api.clock.set('2027-03-08T09:15:00+09:00');
   await workplace.owner.post(`/shifts/${shift.id}/cover`);
@@ -76,7 +77,7 @@ test('S4: copying into the week of 01-04 takes 12-28 through 01-03', async (t) =
 });
 
 test('repeating a shift skips the days on which it would overlap', async (t) => {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   await addDraftShift(workplace, { date: '2027-03-09', start: '12:00', end: '16:00' });
   const { repeats } = await addDraftShift(workplace, { repeatDates: ['2027-03-09', '2027-03-10'] });
   assert.deepEqual(

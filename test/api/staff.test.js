@@ -4,16 +4,15 @@ import { closePayroll } from '../support/payroll.js';
 import {
   addPublishedShift,
   createOwner,
-  createWorkplace,
   listPushes,
   MONDAY,
   sendCheck,
-  startTestApi,
+  startWorkplace,
   workShift,
 } from '../support/scenario.js';
 
 async function createEmployment(t, terms) {
-  const workplace = await createWorkplace(await startTestApi(t), { terms });
+  const workplace = await startWorkplace(t, { terms });
   const { owner, store, membership } = workplace;
   const path = `/memberships/${membership.id}`;
 

@@ -4,25 +4,25 @@ import {
   createOwner,
   createStore,
   createWorker,
-  createWorkplace,
   startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 
 test('no view of a store contains qrSecret', async (t) => {
-  const { api, owner, worker, store } = await createWorkplace(await startTestApi(t));
+  const { api, owner, worker, store } = await startWorkplace(t);
   for (const viewer of [owner, worker, await createWorker(api)]) {
     assert.ok(!('qrSecret' in (await viewer.get(`/stores/${store.id}`))));
   }
 });
 
 test('the public view omits the check settings', async (t) => {
-  const { api, store } = await createWorkplace(await startTestApi(t));
+  const { api, store } = await startWorkplace(t);
   const view = await (await createWorker(api)).get(`/stores/${store.id}`);
   assert.deepEqual([view.view, view.wifiBssids, view.radiusM], ['public', undefined, undefined]);
 });
 
 test('a worker lists the stores that employ them', async (t) => {
-  const { owner, worker, store } = await createWorkplace(await startTestApi(t));
+  const { owner, worker, store } = await startWorkplace(t);
   await createStore(owner, { name: 'Second branch' });
   const { items } = await worker.get('/stores');
   assert.deepEqual(
@@ -49,7 +49,7 @@ test('A10: the placeholder BSSID cannot be saved on a store', async (t) => {
 });
 
 test('a term changed from a future date applies on that date', async (t) => {
-  const { api, owner, store } = await createWorkplace(await startTestApi(t));
+  const { api, owner, store } = await startWorkplace(t);
   const edited = await owner.patch(`/stores/${store.id}`, {
     fivePlus: false,
     effectiveFrom: '2027-03-10',
@@ -60,7 +60,7 @@ test('a term changed from a future date applies on that date', async (t) => {
 });
 
 test('an edit leaves omitted fields unchanged', async (t) => {
-  const { owner, store } = await createWorkplace(await startTestApi(t));
+  const { owner, store } = await startWorkplace(t);
   const edited = await owner.patch(`/stores/${store.id}`, { defaultWage: '₩10,700' });
   assert.deepEqual(edited, { ...store, defaultWage: 10_700 });
 });

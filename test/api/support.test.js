@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSupportAgent, listTexts, postText } from '../support/messenger.js';
-import { createWorkplace, listPushes, startTestApi } from '../support/scenario.js';
+import { listPushes, startWorkplace } from '../support/scenario.js';
 
 async function startInquiry(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const agent = await createSupportAgent(workplace.api);
   const inquiry = await workplace.worker.post('/inquiries');
   await postText(workplace.worker, inquiry.channelId, 'My pay looks wrong');

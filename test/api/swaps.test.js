@@ -5,10 +5,9 @@ import {
   addDraftShift,
   addPublishedShift,
   createWorker,
-  createWorkplace,
   MONDAY,
   sendCheck,
-  startTestApi,
+  startWorkplace,
 } from '../support/scenario.js';
 import {
   agreeOnSwap,
@@ -21,7 +20,7 @@ import {
 
 /** The workplace's worker has four published mornings, 16 hours; `shift` is Monday's. */
 async function createTeam(t) {
-  const workplace = await createWorkplace(await startTestApi(t));
+  const workplace = await startWorkplace(t);
   const colleagueJob = await addColleague(workplace, { name: 'Lee Sora' });
   const [shift] = await publishMornings(workplace, 4);
   return { ...workplace, workplace, colleagueJob, colleague: colleagueJob.worker, shift };

@@ -1,8 +1,8 @@
+import { listRecords } from '../support/attendance.js';
 import {
   addPublishedShift,
   createWorker,
   createWorkplace,
-  MONDAY,
   STORE_INPUT,
 } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
@@ -21,10 +21,6 @@ async function createShiftStartingNow(api, store) {
   const workplace = await createWorkplace(api, { store });
   await addPublishedShift(workplace);
   return workplace;
-}
-
-async function listRecords({ owner, store }) {
-  return (await owner.get(`/stores/${store.id}/attendance`, { date: MONDAY })).items;
 }
 
 async function queueCheck(page, label) {

@@ -47,7 +47,7 @@ test('acceptance 2: a worker within 3 km applies, is hired at 10,000 KRW and see
   expect(staff.items).toMatchObject([{ hourlyWage: 10_000 }]);
 });
 
-test('with location denied, a worker finds by address a store that its owner placed by search', async ({
+test('with location denied, a worker finds by address a store that its owner located by search', async ({
   api,
   openApp,
 }) => {

@@ -1,6 +1,6 @@
 /** Attendance helpers on top of `scenario.js`. A `time` is `HH:mm` or `HH:mm:ss`, Korean. */
 import assert from 'node:assert/strict';
-import { addPublishedShift, createWorkplace, MONDAY, sendCheck, startTestApi } from './scenario.js';
+import { addPublishedShift, MONDAY, sendCheck, startWorkplace } from './scenario.js';
 
 export const TUESDAY = '2027-03-09';
 export const MORNING_SHIFT = { start: '09:00', end: '13:00' };
@@ -12,8 +12,8 @@ export function toIso(time, date = MONDAY) {
 }
 
 /** Starts an API and returns a workplace whose worker has the published `shifts`. */
-export async function startWorkplace(t, shiftInputs = [MORNING_SHIFT], options) {
-  const workplace = await createWorkplace(await startTestApi(t), options);
+export async function startScheduledWorkplace(t, shiftInputs = [MORNING_SHIFT], options) {
+  const workplace = await startWorkplace(t, options);
   const shifts = [];
   for (const input of shiftInputs) shifts.push(await addPublishedShift(workplace, input));
   return { ...workplace, shifts };

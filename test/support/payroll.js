@@ -1,13 +1,13 @@
 import readExcelFile from 'read-excel-file/node';
 import { extractText } from 'unpdf';
-import { createWorkplace, MONDAY, startTestApi, workShift } from './scenario.js';
+import { MONDAY, startWorkplace, workShift } from './scenario.js';
 
 /** The morning of the payday that follows the period of MONDAY. */
 export const PAYDAY_MORNING = '2027-04-01T10:00:00+09:00';
 
 /** Returns a workplace on payday, whose worker earned 40,000 in March with one `record`. */
 export async function startPayday(t, options) {
-  const workplace = await createWorkplace(await startTestApi(t), options);
+  const workplace = await startWorkplace(t, options);
   const record = await workShift(workplace);
   await workplace.api.clock.set(PAYDAY_MORNING);
   return { ...workplace, record };

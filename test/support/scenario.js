@@ -73,6 +73,11 @@ export async function createWorkplace(api, { store: storeFields, worker: profile
   return addColleague({ api, owner, store }, profile, terms);
 }
 
+/** Returns a workplace on an API of its own. */
+export async function startWorkplace(t, options) {
+  return createWorkplace(await startTestApi(t), options);
+}
+
 /** Returns the same workplace with a newly hired `worker` and `membership`. */
 export async function addColleague({ api, owner, store }, profile, terms) {
   const worker = await createWorker(api, profile);
@@ -116,6 +121,12 @@ export async function workShift(workplace, fields) {
   await sendCheck(workplace, 'in');
   await workplace.api.clock.set(endAt);
   return sendCheck(workplace, 'out');
+}
+
+/** Requests deletion and moves the clock to the erasure. */
+export async function eraseAccount(api, user) {
+  const { erasesAt } = await user.post('/me/deletion');
+  await api.clock.set(erasesAt);
 }
 
 export function listPushes(api, user) {

@@ -5,11 +5,6 @@ import { PAY_EVENTS } from './pay';
 
 const CALCULATION_EVENTS = ['calculation.changed'];
 
-/** The worker's current and past memberships, each with its `storeName`. */
-export function useJobs() {
-  return useApiQuery('/me/jobs', { refreshOn: ['membership.changed', 'store.changed'] });
-}
-
 /** A form copies the prefill once, so it is never cached. */
 export function usePrefill(membershipId, { kind, date }) {
   return useApiQuery(`/memberships/${membershipId}/calculator-prefill`, {

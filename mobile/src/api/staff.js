@@ -19,6 +19,11 @@ export function useFormerStaff(storeId) {
   });
 }
 
+/** The worker's current and past memberships, each with its `storeName`. */
+export function useOwnMemberships() {
+  return useApiQuery('/me/memberships', { refreshOn: ['membership.changed', 'store.changed'] });
+}
+
 export function useMembership(membershipId) {
   return useApiQuery(`/memberships/${membershipId}`, { refreshOn: STAFF_EVENTS });
 }

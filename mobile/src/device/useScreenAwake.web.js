@@ -1,9 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useSyncExternalStore } from 'react';
+import { useIsAppActive } from '../store/connectivity';
 
 /** A browser releases the wake lock when the tab is hidden; a changed tag requests it again. */
 export function useScreenAwake() {
-  const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  useKeepAwake(`display:${isFocused}`, { suppressDeactivateWarnings: true });
+  const isAppActive = useIsAppActive();
+  useKeepAwake(`display:${isAppActive}`, { suppressDeactivateWarnings: true });
 }

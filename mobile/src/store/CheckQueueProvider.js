@@ -52,13 +52,13 @@ export function CheckQueueProvider({ children }) {
   return <CheckQueueContext value={queue}>{children}</CheckQueueContext>;
 }
 
-/** Returns the queue's actions and state. `waiting` is `pending` without a first attempt in flight. */
+/** Returns the queue's actions and state. `unsentChecks` is `pending` without a first attempt in flight. */
 export function useCheckQueue() {
   const queue = use(CheckQueueContext);
   const { pending, refused, liveCheckId } = useSyncExternalStore(queue.subscribe, queue.getState);
-  const waiting = useMemo(
+  const unsentChecks = useMemo(
     () => pending.filter((check) => check.id !== liveCheckId),
     [pending, liveCheckId],
   );
-  return { ...queue, refused, waiting };
+  return { ...queue, refused, unsentChecks };
 }

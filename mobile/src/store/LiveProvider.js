@@ -3,16 +3,17 @@ import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
 import { createEventBatcher, refreshQueries } from '../api/invalidation';
 import { openLiveConnection } from '../api/liveConnection';
 import { useServices } from '../device/ServicesContext';
+import { createEmitter } from '../utils/emitter';
 import { useSession } from './SessionProvider';
 
-const LiveListenersContext = createContext(null);
+const LiveEmitterContext = createContext(null);
 
 /** Keeps the user's socket open and refreshes the queries that its events make stale. */
 export function LiveProvider({ children }) {
   const { serverUrl, createSocket } = useServices();
   const { credentials, clearSession } = useSession();
   const queryClient = useQueryClient();
-  const [listeners] = useState(() => new Set());
+  const [emitter] = useState(createEmitter);
 
   useEffect(() => {
     const batcher = createEventBatcher(queryClient);
@@ -25,7 +26,7 @@ export function LiveProvider({ children }) {
         if (event.type === 'ready')
           refreshQueries(queryClient, (query) => Boolean(query.meta?.refreshOn));
         else batcher.addEvent(event);
-        listeners.forEach((listener) => listener(event));
+        emitter.emit(event);
       },
     });
     const unsubscribers = [onlineManager, focusManager].map((manager) =>
@@ -36,18 +37,17 @@ export function LiveProvider({ children }) {
       connection.close();
       batcher.stop();
     };
-  }, [createSocket, serverUrl, credentials, clearSession, queryClient, listeners]);
+  }, [createSocket, serverUrl, credentials, clearSession, queryClient, emitter]);
 
-  return <LiveListenersContext value={listeners}>{children}</LiveListenersContext>;
+  return <LiveEmitterContext value={emitter}>{children}</LiveEmitterContext>;
 }
 
 /** Calls `handler(data)` for each event of `type`. The type `ready` follows every (re)connection. */
 export function useLiveEvent(type, handler) {
-  const listeners = use(LiveListenersContext);
+  const emitter = use(LiveEmitterContext);
   const handleData = useEffectEvent(handler);
-  useEffect(() => {
-    const listener = (event) => event.type === type && handleData(event.data);
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }, [listeners, type]);
+  useEffect(
+    () => emitter.subscribe((event) => event.type === type && handleData(event.data)),
+    [emitter, type],
+  );
 }

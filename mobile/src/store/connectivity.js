@@ -21,6 +21,10 @@ export function useIsOnline() {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
+export function useIsAppActive() {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}
+
 function isShowingStaleData({ state }) {
   return state.data !== undefined && state.error?.isTransient === true;
 }

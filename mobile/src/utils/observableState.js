@@ -1,16 +1,15 @@
+import { createEmitter } from './emitter';
+
 /** Holds an immutable snapshot in the shape that `useSyncExternalStore` reads. */
 export function createObservableState(initialState) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   let state = initialState;
   return {
     getState: () => state,
     setState(nextState) {
       state = nextState;
-      listeners.forEach((listener) => listener());
+      emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

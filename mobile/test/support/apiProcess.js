@@ -48,6 +48,8 @@ export function startApiProcess() {
       child.send(fixtureName);
       const [{ owner, worker, ...workplace }] = await once(child, 'message');
       startClockAt(workplace.now);
+      // Responses and socket events arrive at any time, so `act` cannot enclose their updates.
+      globalThis.IS_REACT_ACT_ENVIRONMENT = false;
       return {
         ...workplace,
         owner: createUserClient(workplace.serverUrl, owner),

@@ -13,8 +13,6 @@ configure({ asyncUtilTimeout: 30_000 });
 
 /** Mounts the whole app, signed in as `user` unless that is null, and returns its services. */
 export async function launchApp({ serverUrl }, user, path) {
-  // Responses and socket events arrive at any time, so `act` cannot enclose their updates.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   onlineManager.setOnline(true);
   await storage.clear();
   if (user) await saveCredentials(storage, { token: user.token, userId: user.id });

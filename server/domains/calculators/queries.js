@@ -88,7 +88,7 @@ export function findFirstRecordDate(db, membership) {
 }
 
 /** Lists the worker's jobs, current ones first. */
-export function listWorkerJobs(db, workerId) {
+export function listMembershipSummaries(db, workerId) {
   return db.all(
     `SELECT memberships.id, storeId, stores.name AS storeName, startDate, endDate, status
      FROM memberships JOIN stores ON stores.id = memberships.storeId

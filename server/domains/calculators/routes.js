@@ -11,7 +11,7 @@ import { getRequestLanguage } from '../../http/language.js';
 import { toPage } from '../../http/pagination.js';
 import { requireStoreOwner } from '../stores/access.js';
 import { getPrefill, listStorePrefills } from './prefill.js';
-import { listRuns, listWorkerJobs } from './queries.js';
+import { listRuns, listMembershipSummaries } from './queries.js';
 import {
   getOwnRun,
   getVisibleMembership,
@@ -27,8 +27,8 @@ function toLocalizedRunView(req, run) {
   return toRunView(req.context.db, getTranslator(getRequestLanguage(req)), run);
 }
 
-router.get('/me/jobs', (req, res) => {
-  res.json({ items: listWorkerJobs(req.context.db, req.user.id) });
+router.get('/me/memberships', (req, res) => {
+  res.json({ items: listMembershipSummaries(req.context.db, req.user.id) });
 });
 
 router.get('/memberships/:membershipId/calculator-prefill', (req, res) => {

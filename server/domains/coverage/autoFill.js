@@ -46,13 +46,13 @@ function cancelProposedShifts(context, store, weekStart) {
 }
 
 function placeProposedShifts(context, store, { slots, candidates }, { plan, openSlots }) {
-  const assignedPlaces = candidates.flatMap(({ workerId }, index) =>
+  const assignments = candidates.flatMap(({ workerId }, index) =>
     plan[index].map((slotIndex) => ({ slotIndex, workerId, reasons: [] })),
   );
-  const openPlaces = openSlots.flatMap(({ slotIndex, openCount, reasons }) =>
+  const vacancies = openSlots.flatMap(({ slotIndex, openCount, reasons }) =>
     Array(openCount).fill({ slotIndex, workerId: null, reasons }),
   );
-  return [...assignedPlaces, ...openPlaces].map(({ slotIndex, workerId, reasons }) => {
+  return [...assignments, ...vacancies].map(({ slotIndex, workerId, reasons }) => {
     const draft = placeShift(context, store, { ...slots[slotIndex], workerId });
     queries.insertProposedShift(context.db, draft.id, reasons);
     return draft;
@@ -60,7 +60,7 @@ function placeProposedShifts(context, store, { slots, candidates }, { plan, open
 }
 
 /**
- * Drafts the shifts that the week still needs. A place that nobody can fill becomes an open draft.
+ * Drafts the shifts that the week still needs. A vacancy that nobody can fill becomes an open draft.
  * @returns {Promise<{ isOptimal: boolean, proposedShifts: object[] }>}
  */
 export async function autoFillWeek(context, store, weekStart) {

@@ -26,7 +26,7 @@ export const paySamples = {
   'GET /rates': { admits: ANY_USER },
   'GET /pay': { caller: 'worker', admits: ANY_USER, query: PERIOD_QUERY },
 
-  'GET /me/jobs': { caller: 'worker', admits: ANY_USER },
+  'GET /me/memberships': { caller: 'worker', admits: ANY_USER },
   'GET /memberships/:membershipId/calculator-prefill': { query: PREFILL_QUERY },
   'GET /stores/:storeId/calculator-prefill': { query: PREFILL_QUERY },
   'POST /stores/:storeId/calculations': { body: { kind: 'weekly', date: MONDAY, overrides: [] } },

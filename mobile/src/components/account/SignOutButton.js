@@ -6,7 +6,7 @@ import { ConfirmButton, Notice } from '../ui';
 export function SignOutButton() {
   const { t } = useTranslation();
   const { signOut } = useSession();
-  const unsentCount = useCheckQueue().waiting.length;
+  const unsentCount = useCheckQueue().unsentChecks.length;
   return (
     <ConfirmButton
       icon="log-out-outline"

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useJobs } from '../../api/calculators';
-import { useFormerStaff, useStaff } from '../../api/staff';
+import { useFormerStaff, useOwnMemberships, useStaff } from '../../api/staff';
 import { appendSelect, CalculatorQueryPage } from './CalculatorQueryPage';
 import { ManualForm, PrefilledForm } from './IndividualForm';
 import { MembershipPicker } from './MembershipPicker';
@@ -33,16 +32,16 @@ function IndividualCalculator({
   );
 }
 
-/** Calculates from one of the worker's jobs, starting with the one at `storeId`. */
+/** Calculates from one of the worker's memberships, starting with the one at `storeId`. */
 export function WorkerCalculator({ kind, storeId, layout }) {
   return (
-    <CalculatorQueryPage layout={layout} query={useJobs()}>
+    <CalculatorQueryPage layout={layout} query={useOwnMemberships()}>
       {({ items }) => (
         <IndividualCalculator
           kind={kind}
           layout={layout}
-          memberships={items.map((job) => ({ ...job, name: job.storeName }))}
-          initialMembership={items.find((job) => job.storeId === storeId)}
+          memberships={items.map((membership) => ({ ...membership, name: membership.storeName }))}
+          initialMembership={items.find((membership) => membership.storeId === storeId)}
         />
       )}
     </CalculatorQueryPage>

@@ -19,12 +19,12 @@ function CheckRow({ check, ...props }) {
 
 export function PendingChecks() {
   const { t } = useTranslation();
-  const { waiting } = useCheckQueue();
-  if (waiting.length === 0) return null;
+  const { unsentChecks } = useCheckQueue();
+  if (unsentChecks.length === 0) return null;
   return (
     <Section title={t('checks.pending.title')}>
       <RowGroup>
-        {waiting.map((check) => (
+        {unsentChecks.map((check) => (
           <CheckRow
             key={check.id}
             check={check}

@@ -6,10 +6,10 @@ import { useNow } from '../../utils/useNow';
 /** Today's duties, each with its `store`, as they stand with the unsent checks applied. */
 export function useDuties() {
   const { data } = useDutyQuery();
-  const { waiting } = useCheckQueue();
+  const { unsentChecks } = useCheckQueue();
   const now = useNow();
   if (!data) return [];
-  return listDuties({ ...data, unsentChecks: waiting }, now)
+  return listDuties({ ...data, unsentChecks }, now)
     .map((duty) => ({ ...duty, store: data.stores.find((store) => store.id === duty.storeId) }))
     .filter((duty) => duty.store !== undefined);
 }

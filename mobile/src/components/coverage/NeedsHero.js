@@ -1,4 +1,4 @@
-import { countPlaces, sumNeedMinutes } from '@dangbeon/rules/coverage/needs.js';
+import { countRequiredShifts, sumNeedMinutes } from '@dangbeon/rules/coverage/needs.js';
 import { useTranslation } from 'react-i18next';
 import { useSaveNeeds } from '../../api/coverage';
 import { useFormats } from '../../utils/useFormats';
@@ -36,7 +36,10 @@ export function NeedsHero({ storeId, items, isSaved, sourceWeekStart }) {
       <HeroFigures
         variant="header"
         figures={[
-          { label: t('coverage.needs.shiftCount'), value: formats.number(countPlaces(items)) },
+          {
+            label: t('coverage.needs.shiftCount'),
+            value: formats.number(countRequiredShifts(items)),
+          },
           { label: t('coverage.needs.paidTime'), value: formats.duration(sumNeedMinutes(items)) },
         ]}
       />

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
 import { reportUnexpectedError } from '../../api/errors';
 import { useMarkChannelRead } from '../../api/messenger';
 import { reportError } from '../../device/errorReporting';
 import { useServices } from '../../device/ServicesContext';
-import { useIsOnline } from '../../store/connectivity';
+import { useIsAppActive, useIsOnline } from '../../store/connectivity';
 import { visibleChannelId } from '../../store/visibleChannel';
 import { createSerialQueue } from '../../utils/serialQueue';
 
@@ -26,10 +25,6 @@ function createReadReporter(markRead) {
     latestSequence = sequence;
     return enqueue(sendLatestSequence);
   };
-}
-
-function useIsAppActive() {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
 /**

@@ -13,7 +13,7 @@ export function ShiftReminders() {
   const { push } = useServices();
   const isGranted = usePushRegistration().permission === 'granted';
   const duty = useDutyQuery().data;
-  const unsentChecks = useCheckQueue().waiting;
+  const { unsentChecks } = useCheckQueue();
   const settings = useNotificationSettings().data;
 
   useEffect(() => {

@@ -20,7 +20,7 @@ import { AllowanceChanges, AllowancePreview } from './AllowanceChanges';
 import { DayRequestPage } from './DayRequestPage';
 import { OptionList } from './OptionList';
 import { ReasonField } from './ReasonField';
-import { useCheckTimesText } from './RequestFacts';
+import { useCheckTimesText } from './useCheckTimesText';
 import { useFormDay } from './useFormDay';
 import { useSubmitRequest } from './useSubmitRequest';
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../utils/useFormats';
 import { formatShiftTimes, useShiftText } from '../schedule/useShiftText';
 import { Column, Inset, Row, Text } from '../ui';
+import { useCheckTimesText } from './useCheckTimesText';
 import { usePartyNames } from './usePartyNames';
 
 function Fact({ label, value, variant = 'title', grow }) {
@@ -52,21 +53,6 @@ function LeaveFacts({ request }) {
       )}
     </Row>
   );
-}
-
-/** Returns a formatter of a record's, or a correction's, check times. */
-export function useCheckTimesText() {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  return function formatCheckTimes(record) {
-    if (!record?.checkIn) return t('requests.facts.noCheckIn');
-    const start = formats.time(record.checkIn);
-    if (!record.checkOut) return t('requests.facts.checkInOnly', { start });
-    const end = formats.time(record.checkOut);
-    return end < start
-      ? t('requests.facts.overnight', { start, end })
-      : formatShiftTimes({ start, end });
-  };
 }
 
 function CorrectionFacts({ request }) {

@@ -1,11 +1,11 @@
 import { requestPrefillInput } from '@dangbeon/rules/inputs/requests.js';
 import { toKoreanDate } from '@dangbeon/rules/time.js';
-import { useJobs } from '../../api/calculators';
 import { useRequestSubject } from '../../api/requests';
+import { useOwnMemberships } from '../../api/staff';
 import { useStores } from '../../api/stores';
 
-function listJobStores(jobs) {
-  const namesById = new Map(jobs.map(({ storeId, storeName }) => [storeId, storeName]));
+function listMembershipStores(memberships) {
+  const namesById = new Map(memberships.map(({ storeId, storeName }) => [storeId, storeName]));
   return [...namesById].map(([id, name]) => ({ id, name }));
 }
 
@@ -16,18 +16,19 @@ function listJobStores(jobs) {
 export function useRequestPrefill(params) {
   const linked = requestPrefillInput.parse(params ?? {});
   const storesQuery = useStores();
-  const jobsQuery = useJobs();
+  const membershipsQuery = useOwnMemberships();
   const subjectQuery = useRequestSubject(linked);
   if (!storesQuery.data) return { pendingQuery: storesQuery };
-  if (jobsQuery.isLoading && !jobsQuery.isFetched) return { pendingQuery: jobsQuery };
+  if (membershipsQuery.isLoading && !membershipsQuery.isFetched)
+    return { pendingQuery: membershipsQuery };
   if (subjectQuery.isLoading && !subjectQuery.isFetched) return { pendingQuery: subjectQuery };
 
   // A shift that was cancelled since the link was made is not found, and the other parameters apply.
   const subject = subjectQuery.data;
   // A correction affects pay, so it can also go to a store that the worker has left.
-  const includesFormerStores = linked.type === 'correction' && jobsQuery.data !== undefined;
+  const includesFormerStores = linked.type === 'correction' && membershipsQuery.data !== undefined;
   const stores = includesFormerStores
-    ? listJobStores(jobsQuery.data.items)
+    ? listMembershipStores(membershipsQuery.data.items)
     : storesQuery.data.items;
   const checkInstant = linked.checkIn ?? linked.checkOut;
   const prefill = {

@@ -12,7 +12,7 @@ export function ConnectionStrip() {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const isUnreachable = useIsServerUnreachable();
-  const count = useCheckQueue().waiting.length;
+  const count = useCheckQueue().unsentChecks.length;
   const lines = [
     !isOnline && t('common.state.offlineStrip'),
     isOnline && isUnreachable && t('common.state.unreachableStrip'),

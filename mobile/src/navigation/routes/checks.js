@@ -1,4 +1,4 @@
-import { ArrivalPromptSync } from '../../components/checks/ArrivalPrompts';
+import { ArrivalPromptSync } from '../../components/checks/ArrivalPromptSync';
 import { QrDisplayScreen } from '../../screens/owner/QrDisplayScreen';
 import { CheckScreen } from '../../screens/worker/CheckScreen';
 import { WorkerHomeScreen } from '../../screens/worker/WorkerHomeScreen';

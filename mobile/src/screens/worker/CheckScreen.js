@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDutyQuery } from '../../api/checks';
-import { ArrivalPromptCard } from '../../components/checks/ArrivalPrompts';
+import { ArrivalPromptCard } from '../../components/checks/ArrivalPromptCard';
 import { NoStoreYet } from '../../components/checks/NoStoreYet';
 import { TodayDuties } from '../../components/checks/TodayDuties';
 import { UnscheduledWork } from '../../components/checks/UnscheduledWork';

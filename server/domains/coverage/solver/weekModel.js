@@ -26,10 +26,10 @@ function computeWeights({ slots, candidates }) {
   const slotMinutes = slots.map((slot) => countWorkedMinutes(slot, slot.breakMin));
   const missingMinutes = candidates.map((candidate) => getMissingMinutes(candidate) ?? 0);
   const unitMinutes = [...slotMinutes, ...missingMinutes].reduce(getGreatestCommonDivisor);
-  const placeCount = sumValues(slots.map((slot) => slot.headcount));
+  const shiftCount = sumValues(slots.map((slot) => slot.headcount));
   const totalMinutes = sumValues(slots.map((slot, index) => slot.headcount * slotMinutes[index]));
-  const pattern = MAX_SOFT_CAPS_PER_SHIFT * placeCount + 1;
-  const deviation = pattern * (MAX_PATTERN_SCORE * placeCount + 1);
+  const pattern = MAX_SOFT_CAPS_PER_SHIFT * shiftCount + 1;
+  const deviation = pattern * (MAX_PATTERN_SCORE * shiftCount + 1);
   const coverage = deviation * ((2 * totalMinutes) / unitMinutes + 1);
   return { unitMinutes, softCap: 1, pattern, deviation, coverage };
 }
