@@ -33,10 +33,11 @@ function createUserClient(serverUrl, { id, token }) {
   return { id, token, requestJson };
 }
 
-/** The server's date with real timers. It keeps running, since the cache persister waits on it. */
+const START_SECONDS = process.uptime();
+
+/** The server's date with real timers. It never runs backwards, since the cache persister waits on it. */
 function startClockAt(instant) {
-  const startSeconds = process.uptime();
-  Date.now = () => instant + Math.round((process.uptime() - startSeconds) * 1000);
+  Date.now = () => instant + Math.round((process.uptime() - START_SECONDS) * 1000);
 }
 
 /** Starts the real server, on an in-memory database, in a child process. */
