@@ -6,7 +6,7 @@ import {
   STORE_INPUT,
 } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
-import { findButton, findText, signInByCode, tapButton } from './page.js';
+import { fillField, findButton, findText, signInByCode, tapButton } from './page.js';
 
 const AT_STORE = {
   permissions: ['geolocation'],
@@ -96,6 +96,7 @@ test('A8: withdrawn location access reuses no earlier fix and shows each methodâ
 }) => {
   const { worker } = await createShiftStartingNow(api);
   const page = await openApp(worker, AT_STORE);
+  await expect(findButton(page, 'Check in')).toBeVisible();
   await tapButton(page, 'Check-in');
   await tapButton(page, 'Done');
 
@@ -106,7 +107,7 @@ test('A8: withdrawn location access reuses no earlier fix and shows each methodâ
   await expect(findText(page, 'cannot read Wi-Fi')).toBeVisible();
 });
 
-test('a queued check that the server refuses is listed with its reason', async ({
+test('a queued check that the server refuses is listed until it is sent as a correction', async ({
   api,
   openApp,
 }) => {
@@ -117,7 +118,15 @@ test('a queued check that the server refuses is listed with its reason', async (
   await page.unrouteAll();
   await page.reload();
   await expect(findText(page, 'This store does not use that check method.')).toBeVisible();
-  await expect(findButton(page, 'Request a correction')).toBeVisible();
+
+  await api.clock.set('2027-03-08T09:10:00+09:00');
+  await tapButton(page, 'Request a correction');
+  await fillField(page, 'Reason', 'The check failed');
+  await tapButton(page, 'Send request');
+  await expect(findButton(page, 'Cancel request')).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(findText(page, 'Your correction is waiting for the owner.')).toBeVisible();
+  await expect(findText(page, 'This store does not use that check method.')).toBeHidden();
 });
 
 test('unscheduled work starts from the check screen and is flagged', async ({ api, openApp }) => {

@@ -87,3 +87,11 @@ test('an owner completes a person in a store-wide result', async ({ api, openApp
   await tapButton(page, 'Calculate');
   await expect(findText(page, '₩70,000')).toBeVisible();
 });
+
+test('the calculator asks before another kind replaces typed inputs', async ({ api, openApp }) => {
+  const page = await openApp(await createWorker(api), { path: '/calculator?kind=weekly' });
+  await fillField(page, 'Hours a week', '20');
+  await page.getByRole('radio', { name: 'Severance' }).click();
+  await tapButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Hours a week' })).toHaveValue('20');
+});

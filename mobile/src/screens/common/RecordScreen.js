@@ -19,7 +19,7 @@ export function RecordScreen({ route }) {
     <Page
       title={t('attendance.record.title')}
       overline={query.data?.storeName}
-      footer={isEditable && <Actions record={query.data} />}
+      footer={isEditable && <Actions key={query.data.id} record={query.data} />}
     >
       <QueryView fillsPage query={query}>
         {(record) => (
