@@ -4,6 +4,7 @@ import { startApiProcess } from '../support/apiProcess';
 import { launchApp } from '../support/launchApp';
 import { syncNotifications } from '../../src/store/backgroundNotifications';
 
+const Linking = jest.requireMock('expo-linking');
 const NetInfo = jest.requireMock('@react-native-community/netinfo');
 const Notifications = jest.requireMock('expo-notifications');
 
@@ -50,6 +51,12 @@ async function checkInAndQueueCheckOut() {
   return services;
 }
 
+async function typeIntoRecordSheet() {
+  await launchApp(workplace, workplace.owner, `stores/${workplace.store.id}/records`);
+  await pressButton(/^Add/);
+  fireEvent.changeText(screen.getByLabelText('Check-in'), '0900');
+}
+
 beforeAll(() => {
   apiProcess = startApiProcess();
 });
@@ -81,12 +88,21 @@ test('the background task does not restore the reminder of a queued check-out', 
 });
 
 test('a sheet inside a sheet is a second Modal only on Android', async () => {
-  await launchApp(workplace, workplace.owner, `stores/${workplace.store.id}/records`);
-  await pressButton(/^Add/);
-  fireEvent.changeText(screen.getByLabelText('Check-in'), '0900');
+  await typeIntoRecordSheet();
   await pressButton('Close');
   await screen.findByText('Discard your changes?');
   expect(screen.UNSAFE_getAllByType(Modal).length).toBe(Platform.OS === 'android' ? 2 : 1);
+});
+
+test('a link hides an edited sheet until its screen returns', async () => {
+  await typeIntoRecordSheet();
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await act(async () => handleUrl({ url: 'dangbeon://settings/language' }));
+  expect(
+    screen.queryByLabelText('Check-in', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByLabelText('Check-in')).toHaveDisplayValue('0900');
 });
 
 test('adding another shift keeps the same Modal', async () => {
