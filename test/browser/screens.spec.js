@@ -2,7 +2,7 @@ import { listAppPaths } from '../support/appRoutes.js';
 import { createRouteFixture, WEEKLY_CALCULATION } from '../support/routes/fixture.js';
 import { createWorker, GPS_PROOF } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
-import { findText, listAxeViolations, tapButton, tapTab } from './page.js';
+import { findButton, findText, listAxeViolations, tapButton, tapTab } from './page.js';
 import { listScreenDefects } from './screenDefects.js';
 
 /** Each entry maps a path pattern to text that its screen shows once the data has loaded. */
@@ -128,4 +128,17 @@ test('the browser’s Back button closes the sheet of the tab that it leaves', a
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a worker’s schedule opens offline, without the calendar library', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp(await createWorker(api));
+  await expect(findText(page, 'You have no store yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(findText(page, 'Offline.')).toBeVisible();
+  await tapTab(page, 'Schedule');
+  await tapButton(page, 'Following week');
+  await expect(findButton(page, /^Mon 15/)).toBeVisible();
 });

@@ -1,25 +1,13 @@
-import { Component, lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS } from '../../constants/theme';
 import { useIsOnline } from '../../store/connectivity';
+import { LazyBoundary } from '../ui';
 import { PlainMap } from './PlainMap';
 
 const TileMap = lazy(() => import('./TileMap'));
 
 const NO_PINS = [];
-
-/** Renders `fallback` if the map's code cannot be downloaded or the device cannot draw it. */
-class MapErrorBoundary extends Component {
-  state = { hasFailed: false };
-
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
-  }
-
-  render() {
-    return this.state.hasFailed ? this.props.fallback : this.props.children;
-  }
-}
 
 /**
  * @typedef {{ lat: number, lng: number }} Point
@@ -50,15 +38,13 @@ export function StoreMap({ center, viewCenter = center, pins = NO_PINS, ...props
     return <View style={styles.frame}>{plainMap}</View>;
   return (
     <View style={styles.frame}>
-      <MapErrorBoundary fallback={plainMap}>
-        <Suspense fallback={plainMap}>
-          <TileMap
-            {...mapProps}
-            accessToken={accessToken}
-            onLoadError={() => setHaveTilesFailed(true)}
-          />
-        </Suspense>
-      </MapErrorBoundary>
+      <LazyBoundary fallback={plainMap}>
+        <TileMap
+          {...mapProps}
+          accessToken={accessToken}
+          onLoadError={() => setHaveTilesFailed(true)}
+        />
+      </LazyBoundary>
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { sumShiftMinutes } from '@dangbeon/rules/shiftWarnings.js';
 import { getWeekStart, listWeekDates } from '@dangbeon/rules/time.js';
-import { Suspense, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACE } from '../../constants/theme';
+import { useIsOnline } from '../../store/connectivity';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useFormats } from '../../utils/useFormats';
 import { useToday } from '../../utils/useNow';
-import { Text, Touchable } from '../ui';
+import { Column, LazyBoundary, Text, Touchable } from '../ui';
 import { CalendarProvider, WeekCalendar } from './lazyCalendars';
 import { useShiftText } from './useShiftText';
 
@@ -58,8 +59,25 @@ function StripDay({ date, marking, onPress }) {
   );
 }
 
-function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
-  const today = useToday();
+/** Shown without the calendar library, which a browser cannot download while offline. */
+function StaticWeek({ markings, onSelectDate }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.staticWeek}>
+      {Object.entries(markings).map(([date, marking]) => (
+        <Column key={date} grow>
+          <StripDay
+            date={{ dateString: date, day: Number(date.slice(8)) }}
+            marking={marking}
+            onPress={() => onSelectDate(date)}
+          />
+        </Column>
+      ))}
+    </View>
+  );
+}
+
+function WeekPager({ weekStart, markings, width, onChangeWeek, onSelectDate }) {
   const [visibleDate, setVisibleDate] = useState(weekStart);
   const settledWeekStart = getWeekStart(useDebouncedValue(visibleDate, SWIPE_SETTLE_MS));
   const changeWeek = useEffectEvent(onChangeWeek);
@@ -67,10 +85,6 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
     if (settledWeekStart !== weekStart) changeWeek(settledWeekStart);
   }, [settledWeekStart, weekStart]);
 
-  const markings = listWeekDates(weekStart).map((date) => {
-    const minutes = sumShiftMinutes(shifts.filter((shift) => shift.date === date));
-    return [date, { minutes, isToday: date === today }];
-  });
   return (
     <CalendarProvider date={weekStart} onDateChanged={(date) => setVisibleDate(date)}>
       <WeekCalendar
@@ -80,7 +94,7 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
         allowShadow={false}
         calendarWidth={width}
         calendarHeight={STRIP_HEIGHT}
-        markedDates={Object.fromEntries(markings)}
+        markedDates={markings}
         dayComponent={StripDay}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
       />
@@ -89,23 +103,48 @@ function WeekPager({ weekStart, shifts, width, onChangeWeek, onSelectDate }) {
 }
 
 /** The seven days with the working ones filled. A swipe changes the week. */
-export function WeekStrip(props) {
+export function WeekStrip({ weekStart, shifts, ...props }) {
+  const today = useToday();
+  const canLoadCalendar = useIsOnline() || Platform.OS !== 'web';
   const [width, setWidth] = useState(0);
+  const markings = Object.fromEntries(
+    listWeekDates(weekStart).map((date) => {
+      const minutes = sumShiftMinutes(shifts.filter((shift) => shift.date === date));
+      return [date, { minutes, isToday: date === today }];
+    }),
+  );
+  const staticWeek = <StaticWeek markings={markings} {...props} />;
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={useStyles().strip}
     >
       {/* The calendar builds its pages once, around its first date and for its first width. */}
-      <Suspense>
-        {width > 0 && <WeekPager key={`${props.weekStart} ${width}`} width={width} {...props} />}
-      </Suspense>
+      <LazyBoundary fallback={staticWeek}>
+        {canLoadCalendar && width > 0 ? (
+          <WeekPager
+            key={`${weekStart} ${width}`}
+            weekStart={weekStart}
+            markings={markings}
+            width={width}
+            {...props}
+          />
+        ) : (
+          staticWeek
+        )}
+      </LazyBoundary>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { height: STRIP_HEIGHT, marginHorizontal: -SPACE.gutter },
+  // The padding matches the calendar's.
+  staticWeek: {
+    flexDirection: 'row',
+    paddingHorizontal: 15,
+    paddingTop: CALENDAR_THEME.weekVerticalMargin,
+  },
   frame: {
     alignSelf: 'stretch',
     paddingHorizontal: SPACE.xxs,

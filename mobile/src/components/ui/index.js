@@ -13,6 +13,7 @@ export { Hero, HeroFigures, HeroName } from './Hero';
 export { Icon, IconSquare } from './Icon';
 export { Input, NumberInput } from './Input';
 export { Column, Hairline, Row } from './Layout';
+export { LazyBoundary } from './LazyBoundary';
 export { ListRow, MoneyRow, PersonRow } from './ListRow';
 export { MonthCalendar } from './MonthCalendar';
 export { NameSearch } from './NameSearch';
