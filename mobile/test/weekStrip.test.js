@@ -19,7 +19,7 @@ function scrollToPage(pager, pageIndex) {
   fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x: pageIndex * WIDTH, y: 0 } } });
 }
 
-function renderStrip() {
+async function renderStrip() {
   const handlers = { onChangeWeek: jest.fn(), onSelectDate: jest.fn() };
   const shifts = [{ date: '2027-03-09', start: '09:00', end: '13:00', breakMin: 0 }];
   render(
@@ -27,7 +27,8 @@ function renderStrip() {
       <WeekStrip weekStart="2027-03-08" shifts={shifts} {...handlers} />
     </I18nextProvider>,
   );
-  fireLayout(screen.root);
+  // The first layout also loads the calendar library.
+  await act(async () => fireLayout(screen.root));
   const pager = screen.UNSAFE_getByType(ScrollView);
   fireLayout(pager);
   scrollToPage(pager, INITIAL_PAGE_INDEX);
@@ -39,14 +40,14 @@ function renderStrip() {
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-08T08:00:00+09:00') }));
 afterEach(() => jest.useRealTimers());
 
-test('tapping a day selects its date', () => {
-  const { onSelectDate } = renderStrip();
+test('tapping a day selects its date', async () => {
+  const { onSelectDate } = await renderStrip();
   fireEvent.press(screen.getByLabelText('Tue 9, 4 h'));
   expect(onSelectDate).toHaveBeenCalledWith('2027-03-09');
 });
 
-test('a swipe changes the week once it has settled', () => {
-  const { onChangeWeek, pager } = renderStrip();
+test('a swipe changes the week once it has settled', async () => {
+  const { onChangeWeek, pager } = await renderStrip();
   fireEvent(pager, 'scrollBeginDrag');
   scrollToPage(pager, INITIAL_PAGE_INDEX + 1);
   expect(onChangeWeek).not.toHaveBeenCalled();
