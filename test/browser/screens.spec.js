@@ -84,7 +84,9 @@ async function createScreenFixture(api, role) {
 
 /** Rebuilds the navigation state from `path` as a page load does, without parsing the bundle again. */
 function openPath(page, path) {
-  return page.evaluate((url) => {
+  return page.evaluate(async (url) => {
+    // `evaluate` suspends the CSP for its own task, during which zod would cache that eval works.
+    await new Promise((resolve) => setTimeout(resolve));
     window.history.replaceState(null, '', url);
     window.dispatchEvent(new PopStateEvent('popstate'));
   }, path);
