@@ -29,4 +29,6 @@ module.exports = {
   ],
   // The first render compiles React Native, which is slow with a cold cache.
   testTimeout: 120_000,
+  // The default is one less than the number of cores.
+  maxWorkers: 2,
 };

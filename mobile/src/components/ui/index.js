@@ -9,6 +9,7 @@ export { DateInput, TimeInput } from './DateTimeInput';
 export { Field, ToggleField } from './Field';
 export { FieldFrame } from './FieldFrame';
 export { DiscardGuard, DiscardSheet, FormPage, FormSheet } from './Form';
+export { GradientPage } from './GradientPage';
 export { Hero, HeroFigures, HeroName } from './Hero';
 export { Icon, IconSquare } from './Icon';
 export { Input, NumberInput } from './Input';
