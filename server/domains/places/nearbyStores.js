@@ -1,8 +1,7 @@
 import { getBoundingBox } from '@dangbeon/rules/coordinates.js';
 import { PAGE_SIZE, toPage } from '../../http/pagination.js';
-import { findStore } from '../stores/queries.js';
 import { toPublicStoreView } from '../stores/views.js';
-import { listOpenStoreDistances } from './queries.js';
+import { listOpenStoresWithin } from './queries.js';
 
 const INITIAL_RADIUS_M = 250;
 
@@ -11,7 +10,7 @@ function listNearestStores(db, filter, maxRadiusM) {
   const limit = PAGE_SIZE + 1;
   for (let radiusM = INITIAL_RADIUS_M; ; radiusM = Math.min(radiusM * 2, maxRadiusM)) {
     const bounds = getBoundingBox(filter, radiusM);
-    const rows = listOpenStoreDistances(db, { ...filter, ...bounds, radiusM, limit });
+    const rows = listOpenStoresWithin(db, { ...filter, ...bounds, radiusM, limit });
     if (rows.length === limit || radiusM === maxRadiusM) return rows;
   }
 }
@@ -19,9 +18,9 @@ function listNearestStores(db, filter, maxRadiusM) {
 /** Returns a page of open stores in their public view, nearest first. */
 export function searchNearbyStores(db, { lat, lng, radiusKm, category, cursor: offset = 0 }) {
   const rows = listNearestStores(db, { lat, lng, category, offset }, radiusKm * 1000);
-  const stores = rows.map(({ id, distanceM }) => ({
-    ...toPublicStoreView(findStore(db, id)),
-    distanceM: Math.round(distanceM),
+  const stores = rows.map((row) => ({
+    ...toPublicStoreView(row),
+    distanceM: Math.round(row.distanceM),
   }));
   return toPage(stores, () => offset + PAGE_SIZE);
 }

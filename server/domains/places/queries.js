@@ -85,19 +85,23 @@ function listLatitudeBands({ south, north }) {
 }
 
 /**
- * Returns `{ id, distanceM }` of open stores, nearest first.
+ * Returns the public columns and `distanceM` of open stores, nearest first. Ranking reads only an index.
  * @param {object} params `lat`, `lng`, `radiusM` and its bounding box, `category`, `limit`, `offset`.
  */
-export function listOpenStoreDistances(db, params) {
+export function listOpenStoresWithin(db, params) {
   return db.all(
-    `SELECT id, ${METRES_PER_DEGREE} * sqrt(
-              pow(lat - :lat, 2) + pow((lng - :lng) * cos(radians((lat + :lat) / 2)), 2)
-            ) AS distanceM
-     FROM openStores
-     WHERE floor(lat * 100) IN (SELECT value FROM json_each(:bands))
-       AND lng BETWEEN :west AND :east AND lat BETWEEN :south AND :north
-       AND distanceM <= :radiusM ${params.category ? 'AND category = :category' : ''}
-     ORDER BY distanceM, id LIMIT :limit OFFSET :offset`,
+    `WITH nearest AS MATERIALIZED (
+       SELECT id, ${METRES_PER_DEGREE} * sqrt(
+                pow(lat - :lat, 2) + pow((lng - :lng) * cos(radians((lat + :lat) / 2)), 2)
+              ) AS distanceM
+       FROM openStores
+       WHERE floor(lat * 100) IN (SELECT value FROM json_each(:bands))
+         AND lng BETWEEN :west AND :east AND lat BETWEEN :south AND :north
+         AND distanceM <= :radiusM ${params.category ? 'AND category = :category' : ''}
+       ORDER BY distanceM, id LIMIT :limit OFFSET :offset
+     )
+     SELECT id, name, category, address, lat, lng, defaultWage, description, distanceM
+     FROM nearest CROSS JOIN stores USING (id) ORDER BY distanceM, id`,
     { ...params, bands: JSON.stringify(listLatitudeBands(params)) },
   );
 }
