@@ -20,9 +20,10 @@ CREATE INDEX storesByOwner ON stores (ownerId);
 
 -- The one definition of a store that searches show and that takes applications.
 CREATE VIEW openStores AS
-SELECT stores.*
-FROM stores JOIN users AS owners ON owners.id = stores.ownerId
-WHERE stores.openToApply = 1 AND stores.archivedAt IS NULL AND owners.deletionRequestedAt IS NULL;
+SELECT * FROM stores
+WHERE openToApply = 1 AND archivedAt IS NULL
+  -- An erased owner's stores are archived, so the list holds only pending deletions.
+  AND ownerId NOT IN (SELECT id FROM users WHERE deletionRequestedAt IS NOT NULL AND erasedAt IS NULL);
 
 -- In both terms tables, NULL means that the row leaves that term unchanged.
 CREATE TABLE storeTerms (

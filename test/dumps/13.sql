@@ -14,8 +14,8 @@ CREATE TABLE users (
   erasedAt INTEGER,
   CHECK ((email IS NULL) = (erasedAt IS NOT NULL))
 ) STRICT;
-INSERT INTO users VALUES('01a2f845-5200-73ba-9341-b68c8424399b','ea4e22f8-5d04-4804-bded-c08cd787f738@example.com','owner','Park Jiyoung',NULL,NULL,'ea4e22f8-5d04-4804-bded-c08cd787f738','en',1804460400000,NULL,NULL);
-INSERT INTO users VALUES('01a2f845-527f-77ce-9062-cc74c1471350','minsu@example.com','worker','김민수',NULL,NULL,'a66eb577-320d-401d-948e-d1c697ef016f','en',1804460400000,NULL,NULL);
+INSERT INTO users VALUES('01a2f865-e897-7634-9e65-76ad7c8a3de4','b03f2928-9f25-448c-a3fb-85c902331bc8@example.com','owner','Park Jiyoung',NULL,NULL,'b03f2928-9f25-448c-a3fb-85c902331bc8','en',1804460400000,NULL,NULL);
+INSERT INTO users VALUES('01a2f865-e8d0-77a1-97ef-bbdc8baa2609','minsu@example.com','worker','김민수',NULL,NULL,'931bce5b-feac-48ba-8777-0bf4423f23a6','en',1804460400000,NULL,NULL);
 CREATE TABLE pendingPurges (
   userId TEXT PRIMARY KEY REFERENCES users (id)
 ) STRICT, WITHOUT ROWID;
@@ -36,8 +36,8 @@ CREATE TABLE sessions (
   createdAt INTEGER NOT NULL,
   lastUsedAt INTEGER NOT NULL
 ) STRICT;
-INSERT INTO sessions VALUES('01a2f845-5205-7164-8d7d-4217b34ba9e1','VkruQl4BS_o9d9Wl0PEBViRawu4aq_AaIOS6zEW5dCs','01a2f845-5200-73ba-9341-b68c8424399b',NULL,NULL,1804460400000,1806638400000);
-INSERT INTO sessions VALUES('01a2f845-5280-778e-a8af-40fa568383b2','U5YOaGkT4CDg2f3ubvq6VYX4Ii8wb5SzpwI8zGnbQ80','01a2f845-527f-77ce-9062-cc74c1471350',NULL,NULL,1804460400000,1806638400000);
+INSERT INTO sessions VALUES('01a2f865-e898-74cf-beb0-65812323c06a','_lvo3LKIKpG29AD-5ABOu-Yy6Xe3_zUgs5w3sPiskm0','01a2f865-e897-7634-9e65-76ad7c8a3de4',NULL,NULL,1804460400000,1806638400000);
+INSERT INTO sessions VALUES('01a2f865-e8d1-75fc-9ef5-28afceb631ba','oYMzvwe26AyNQfngwkaV0_yH5tFqvBnRCydKQ_NI4es','01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,NULL,1804460400000,1806638400000);
 CREATE TABLE stores (
   id TEXT PRIMARY KEY,
   ownerId TEXT NOT NULL REFERENCES users (id),
@@ -56,7 +56,7 @@ CREATE TABLE stores (
   createdAt INTEGER NOT NULL,
   archivedAt INTEGER
 ) STRICT;
-INSERT INTO stores VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-5200-73ba-9341-b68c8424399b','Cafe Moa','cafe','서울 마포구 연남동 227-15','',37.562300000000000466,126.92549999999999954,100,'["gps","wifi","qr"]','["1e:2f:3a:04:0b:c0"]','O3lU9_uaJPYW_lm0l_CHHqOgcJ14MlXC1GfudafOszM',1,10000,1804460400000,NULL);
+INSERT INTO stores VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e897-7634-9e65-76ad7c8a3de4','Cafe Moa','cafe','서울 마포구 연남동 227-15','',37.562300000000000466,126.92549999999999954,100,'["gps","wifi","qr"]','["1e:2f:3a:04:0b:c0"]','zYKcw_7l9-tpZ8eEN-ZPbnfP3ZFxq22hwoV6s-bDVy0',1,10000,1804460400000,NULL);
 CREATE TABLE storeTerms (
   storeId TEXT NOT NULL REFERENCES stores (id),
   effectiveFrom TEXT NOT NULL,
@@ -64,7 +64,7 @@ CREATE TABLE storeTerms (
   fivePlus INTEGER CHECK (fivePlus IN (0, 1)),
   PRIMARY KEY (storeId, effectiveFrom)
 ) STRICT, WITHOUT ROWID;
-INSERT INTO storeTerms VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','0001-01-01',1,1);
+INSERT INTO storeTerms VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','0001-01-01',1,1);
 CREATE TABLE memberships (
   id TEXT PRIMARY KEY,
   storeId TEXT NOT NULL REFERENCES stores (id),
@@ -78,7 +78,7 @@ CREATE TABLE memberships (
   CHECK ((status = 'ended') = (endedAt IS NOT NULL)),
   CHECK (status = 'active' OR endDate IS NOT NULL)
 ) STRICT;
-INSERT INTO memberships VALUES('01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','2026-01-01',NULL,'active',1804460400000,NULL);
+INSERT INTO memberships VALUES('01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','2026-01-01',NULL,'active',1804460400000,NULL);
 CREATE TABLE membershipTerms (
   membershipId TEXT NOT NULL REFERENCES memberships (id),
   effectiveFrom TEXT NOT NULL,
@@ -86,8 +86,8 @@ CREATE TABLE membershipTerms (
   insurance TEXT CHECK (insurance IN ('none', 'withholding3_3', 'fourInsurances')),
   PRIMARY KEY (membershipId, effectiveFrom)
 ) STRICT, WITHOUT ROWID;
-INSERT INTO membershipTerms VALUES('01a2f845-52f1-7307-9ee2-e5537ab2ac7a','0001-01-01',10000,'withholding3_3');
-INSERT INTO membershipTerms VALUES('01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-04-02',12000,NULL);
+INSERT INTO membershipTerms VALUES('01a2f865-e8fb-70b3-a169-b7410a678c78','0001-01-01',10000,'withholding3_3');
+INSERT INTO membershipTerms VALUES('01a2f865-e8fb-70b3-a169-b7410a678c78','2027-04-02',12000,NULL);
 CREATE TABLE notifications (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
   userId TEXT NOT NULL REFERENCES users (id),
@@ -101,22 +101,22 @@ CREATE TABLE notifications (
   createdAt INTEGER NOT NULL,
   readAt INTEGER
 ) STRICT;
-INSERT INTO notifications VALUES(1,'01a2f845-5200-73ba-9341-b68c8424399b','01a2f845-527f-77ce-9062-cc74c1471350','hiring.applied','{"name":"김민수","storeName":"Cafe Moa"}','/stores/01a2f845-5256-7102-978e-a7c4e1a191f0/applications',NULL,1804460400000,NULL);
-INSERT INTO notifications VALUES(2,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'hiring.accepted','{"storeName":"Cafe Moa","hourlyWage":10000}','/',NULL,1804460400000,NULL);
-INSERT INTO notifications VALUES(3,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804460400000,NULL);
-INSERT INTO notifications VALUES(6,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804478400000,NULL);
-INSERT INTO notifications VALUES(9,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804564800000,NULL);
-INSERT INTO notifications VALUES(12,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804651200000,NULL);
-INSERT INTO notifications VALUES(15,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804737600000,NULL);
-INSERT INTO notifications VALUES(18,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'payroll.adjustmentAdded','{"storeName":"Cafe Moa","kind":"bonus","amount":60000}','/pay?storeId=01a2f845-5256-7102-978e-a7c4e1a191f0&date=2027-03-01',NULL,1804870800000,NULL);
-INSERT INTO notifications VALUES(19,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-29"}','/schedule?weekStart=2027-03-29',NULL,1804870800000,NULL);
-INSERT INTO notifications VALUES(21,'01a2f845-5200-73ba-9341-b68c8424399b','01a2f845-527f-77ce-9062-cc74c1471350','attendance.checkedOut','{"name":"김민수","storeName":"Cafe Moa","at":1806638400000}','/records/01a2f845-5538-7657-ae47-9035f72e0bb9','check:01a2f845-52f1-7307-9ee2-e5537ab2ac7a',1806638400000,NULL);
-INSERT INTO notifications VALUES(22,'01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5200-73ba-9341-b68c8424399b','attendance.edit','{"storeName":"Cafe Moa","date":"2027-04-02","reason":"Lunch"}','/records/01a2f845-5538-7657-ae47-9035f72e0bb9',NULL,1806638400000,NULL);
-INSERT INTO notifications VALUES(23,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'staff.wageChanged','{"storeName":"Cafe Moa","hourlyWage":12000,"effectiveFrom":"2027-04-02"}','/pay?storeId=01a2f845-5256-7102-978e-a7c4e1a191f0&date=2027-04-02',NULL,1806638400000,NULL);
-INSERT INTO notifications VALUES(24,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'payroll.payslipIssued','{"storeName":"Cafe Moa","from":"2027-03-01","to":"2027-03-31","payDate":"2027-04-01","net":344260}','/payslips/01a2f845-559d-76b8-a0fb-b9458efd66a0',NULL,1806638400000,NULL);
-INSERT INTO notifications VALUES(25,'01a2f845-527f-77ce-9062-cc74c1471350',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-04-05"}','/schedule?weekStart=2027-04-05',NULL,1806638400000,NULL);
-INSERT INTO notifications VALUES(26,'01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5200-73ba-9341-b68c8424399b','messenger.team','{"name":"Park Jiyoung","storeName":"Cafe Moa","text":"Payslips are out"}','/channels/01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-5256-7102-978e-a7c4e1a191f0',1806638400000,NULL);
-INSERT INTO notifications VALUES(27,'01a2f845-5200-73ba-9341-b68c8424399b','01a2f845-527f-77ce-9062-cc74c1471350','messenger.team','{"name":"김민수","storeName":"Cafe Moa","text":"감사합니다"}','/channels/01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-5256-7102-978e-a7c4e1a191f0',1806638400000,NULL);
+INSERT INTO notifications VALUES(1,'01a2f865-e897-7634-9e65-76ad7c8a3de4','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','hiring.applied','{"name":"김민수","storeName":"Cafe Moa"}','/stores/01a2f865-e8bc-74b8-9a3a-368866c54c92/applications',NULL,1804460400000,NULL);
+INSERT INTO notifications VALUES(2,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'hiring.accepted','{"storeName":"Cafe Moa","hourlyWage":10000}','/',NULL,1804460400000,NULL);
+INSERT INTO notifications VALUES(3,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804460400000,NULL);
+INSERT INTO notifications VALUES(6,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804478400000,NULL);
+INSERT INTO notifications VALUES(9,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804564800000,NULL);
+INSERT INTO notifications VALUES(12,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804651200000,NULL);
+INSERT INTO notifications VALUES(15,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-08"}','/schedule?weekStart=2027-03-08',NULL,1804737600000,NULL);
+INSERT INTO notifications VALUES(18,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'payroll.adjustmentAdded','{"storeName":"Cafe Moa","kind":"bonus","amount":60000}','/pay?storeId=01a2f865-e8bc-74b8-9a3a-368866c54c92&date=2027-03-01',NULL,1804870800000,NULL);
+INSERT INTO notifications VALUES(19,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-03-29"}','/schedule?weekStart=2027-03-29',NULL,1804870800000,NULL);
+INSERT INTO notifications VALUES(21,'01a2f865-e897-7634-9e65-76ad7c8a3de4','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','attendance.checkedOut','{"name":"김민수","storeName":"Cafe Moa","at":1806638400000}','/records/01a2f865-ea74-72ab-be39-503fc551745f','check:01a2f865-e8fb-70b3-a169-b7410a678c78',1806638400000,NULL);
+INSERT INTO notifications VALUES(22,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e897-7634-9e65-76ad7c8a3de4','attendance.edit','{"storeName":"Cafe Moa","date":"2027-04-02","reason":"Lunch"}','/records/01a2f865-ea74-72ab-be39-503fc551745f',NULL,1806638400000,NULL);
+INSERT INTO notifications VALUES(23,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'staff.wageChanged','{"storeName":"Cafe Moa","hourlyWage":12000,"effectiveFrom":"2027-04-02"}','/pay?storeId=01a2f865-e8bc-74b8-9a3a-368866c54c92&date=2027-04-02',NULL,1806638400000,NULL);
+INSERT INTO notifications VALUES(24,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'payroll.payslipIssued','{"storeName":"Cafe Moa","from":"2027-03-01","to":"2027-03-31","payDate":"2027-04-01","net":344260}','/payslips/01a2f865-eabd-7606-849a-a27a6dae5219',NULL,1806638400000,NULL);
+INSERT INTO notifications VALUES(25,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'schedule.published','{"storeName":"Cafe Moa","weekStart":"2027-04-05"}','/schedule?weekStart=2027-04-05',NULL,1806638400000,NULL);
+INSERT INTO notifications VALUES(26,'01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e897-7634-9e65-76ad7c8a3de4','messenger.team','{"name":"Park Jiyoung","storeName":"Cafe Moa","text":"Payslips are out"}','/channels/01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8bc-74b8-9a3a-368866c54c92',1806638400000,NULL);
+INSERT INTO notifications VALUES(27,'01a2f865-e897-7634-9e65-76ad7c8a3de4','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','messenger.team','{"name":"김민수","storeName":"Cafe Moa","text":"감사합니다"}','/channels/01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8bc-74b8-9a3a-368866c54c92',1806638400000,NULL);
 CREATE TABLE mutedCategories (
   userId TEXT NOT NULL REFERENCES users (id),
   category TEXT NOT NULL,
@@ -142,7 +142,7 @@ CREATE TABLE applications (
   decidedAt INTEGER,
   CHECK ((status = 'pending') = (decidedAt IS NULL))
 ) STRICT;
-INSERT INTO applications VALUES('01a2f845-52b8-74ff-afdf-2ea7ccf39b33','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350',NULL,'Hello','accepted',1804460400000,1804460400000);
+INSERT INTO applications VALUES('01a2f865-e8e9-7481-ac4d-659bf55de55e','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609',NULL,'Hello','accepted',1804460400000,1804460400000);
 CREATE TABLE shifts (
   id TEXT PRIMARY KEY,
   storeId TEXT NOT NULL REFERENCES stores (id),
@@ -163,13 +163,13 @@ CREATE TABLE shifts (
   CHECK ((workerId IS NULL) = (membershipId IS NULL)),
   CHECK (breakMin * 60000 < endAt - startAt)
 ) STRICT;
-INSERT INTO shifts VALUES('01a2f845-5324-716b-9c78-033956356c0a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-08','09:00','13:00',0,'2027-03-08',1804464000000,1804478400000,'published',1804460400000,NULL);
-INSERT INTO shifts VALUES('01a2f845-53ba-7158-b2d6-9e1350de1455','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-09','09:00','13:00',0,'2027-03-08',1804550400000,1804564800000,'published',1804478400000,NULL);
-INSERT INTO shifts VALUES('01a2f845-5429-707d-92e4-69e2174373aa','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-10','09:00','13:00',0,'2027-03-08',1804636800000,1804651200000,'published',1804564800000,NULL);
-INSERT INTO shifts VALUES('01a2f845-5490-77eb-8017-58000e17d25a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-11','09:00','13:00',0,'2027-03-08',1804723200000,1804737600000,'published',1804651200000,NULL);
-INSERT INTO shifts VALUES('01a2f845-54e0-7610-9049-d433ffad310d','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-12','18:00','02:00',60,'2027-03-08',1804842000000,1804870800000,'published',1804737600000,NULL);
-INSERT INTO shifts VALUES('01a2f845-5521-7141-8258-d5e33baa4bcc','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-04-02','09:00','13:00',0,'2027-03-29',1806624000000,1806638400000,'published',1804870800000,NULL);
-INSERT INTO shifts VALUES('01a2f845-55b7-7528-a9b9-9bf48b8d34a4','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-04-05','09:00','13:00',0,'2027-04-05',1806883200000,1806897600000,'published',1806638400000,NULL);
+INSERT INTO shifts VALUES('01a2f865-e90f-7399-a8ed-098e31afca26','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-08','09:00','13:00',0,'2027-03-08',1804464000000,1804478400000,'published',1804460400000,NULL);
+INSERT INTO shifts VALUES('01a2f865-e967-760e-905e-8327e2dab0cd','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-09','09:00','13:00',0,'2027-03-08',1804550400000,1804564800000,'published',1804478400000,NULL);
+INSERT INTO shifts VALUES('01a2f865-e9ae-73b6-b4dd-1db42939246a','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-10','09:00','13:00',0,'2027-03-08',1804636800000,1804651200000,'published',1804564800000,NULL);
+INSERT INTO shifts VALUES('01a2f865-e9e9-7550-9a10-f31125d5a3b5','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-11','09:00','13:00',0,'2027-03-08',1804723200000,1804737600000,'published',1804651200000,NULL);
+INSERT INTO shifts VALUES('01a2f865-ea1b-730c-850f-52dbe594b9cc','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-12','18:00','02:00',60,'2027-03-08',1804842000000,1804870800000,'published',1804737600000,NULL);
+INSERT INTO shifts VALUES('01a2f865-ea5f-73bb-a0a9-487a67376d11','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-04-02','09:00','13:00',0,'2027-03-29',1806624000000,1806638400000,'published',1804870800000,NULL);
+INSERT INTO shifts VALUES('01a2f865-ead3-76a1-81dc-d0da7928166b','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-04-05','09:00','13:00',0,'2027-04-05',1806883200000,1806897600000,'published',1806638400000,NULL);
 CREATE TABLE attendance (
   id TEXT PRIMARY KEY,
   membershipId TEXT NOT NULL REFERENCES memberships (id),
@@ -202,12 +202,12 @@ CREATE TABLE attendance (
   CHECK ((state = 'left') = (checkOut IS NOT NULL)),
   CHECK (checkOut >= checkIn)
 ) STRICT;
-INSERT INTO attendance VALUES('01a2f845-5373-77be-ab8c-60d88caac012','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5324-716b-9c78-033956356c0a','2027-03-08',1804464000000,1804478400000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
-INSERT INTO attendance VALUES('01a2f845-53ee-75ad-8d09-7e84b1907a25','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-53ba-7158-b2d6-9e1350de1455','2027-03-09',1804550400000,1804564800000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
-INSERT INTO attendance VALUES('01a2f845-5461-7467-8e38-19f2e42a40a3','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5429-707d-92e4-69e2174373aa','2027-03-10',1804636800000,1804651200000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
-INSERT INTO attendance VALUES('01a2f845-54b0-77d2-a5c3-a44039d2a921','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5490-77eb-8017-58000e17d25a','2027-03-11',1804723200000,1804737600000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
-INSERT INTO attendance VALUES('01a2f845-54f8-7549-b786-095047a4c3d0','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-54e0-7610-9049-d433ffad310d','2027-03-12',1804842000000,1804870800000,60,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
-INSERT INTO attendance VALUES('01a2f845-5538-7657-ae47-9035f72e0bb9','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5521-7141-8258-d5e33baa4bcc','2027-04-02',1806624000000,1806638400000,30,'gps','gps','left',1,1806638400000,1,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-e938-74e6-be74-cd14bc67e58c','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e90f-7399-a8ed-098e31afca26','2027-03-08',1804464000000,1804478400000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-e988-75ce-ba33-ba4ac6315b43','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e967-760e-905e-8327e2dab0cd','2027-03-09',1804550400000,1804564800000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-e9ca-7394-b8b6-5a5ad3a5a096','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9ae-73b6-b4dd-1db42939246a','2027-03-10',1804636800000,1804651200000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-e9ff-76dc-ab1c-d5df7067a3c8','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9e9-7550-9a10-f31125d5a3b5','2027-03-11',1804723200000,1804737600000,0,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-ea31-77b3-b3bf-dc2a0d32c447','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea1b-730c-850f-52dbe594b9cc','2027-03-12',1804842000000,1804870800000,60,'gps','gps','left',0,NULL,0,0,'[]',NULL,0,NULL);
+INSERT INTO attendance VALUES('01a2f865-ea74-72ab-be39-503fc551745f','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea5f-73bb-a0a9-487a67376d11','2027-04-02',1806624000000,1806638400000,30,'gps','gps','left',1,1806638400000,1,0,'[]',NULL,0,NULL);
 CREATE TABLE attendanceEdits (
   id TEXT PRIMARY KEY,
   attendanceId TEXT NOT NULL REFERENCES attendance (id),
@@ -222,7 +222,7 @@ CREATE TABLE attendanceEdits (
   reason TEXT NOT NULL,
   at INTEGER NOT NULL
 ) STRICT;
-INSERT INTO attendanceEdits VALUES('01a2f845-556c-75d7-b97f-aa746404186e','01a2f845-5538-7657-ae47-9035f72e0bb9','01a2f845-5200-73ba-9341-b68c8424399b','edit',1806624000000,1806638400000,0,1806624000000,1806638400000,30,'Lunch',1806638400000);
+INSERT INTO attendanceEdits VALUES('01a2f865-ea97-7127-8e16-f791012a4dcd','01a2f865-ea74-72ab-be39-503fc551745f','01a2f865-e897-7634-9e65-76ad7c8a3de4','edit',1806624000000,1806638400000,0,1806624000000,1806638400000,30,'Lunch',1806638400000);
 CREATE TABLE checks (
   -- Chosen by the phone, so it is unique only per worker.
   id TEXT NOT NULL,
@@ -239,24 +239,24 @@ CREATE TABLE checks (
   response TEXT NOT NULL,
   PRIMARY KEY (id, workerId)
 ) STRICT;
-INSERT INTO checks VALUES('f1b6891e-f2bd-4c90-a972-c57392aac8ea','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5373-77be-ab8c-60d88caac012','in','gps',0,10,NULL,1804464000000,'{"id":"01a2f845-5373-77be-ab8c-60d88caac012","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5324-716b-9c78-033956356c0a","shiftStartAt":"2027-03-08T00:00:00.000Z","shiftEndAt":"2027-03-08T04:00:00.000Z","date":"2027-03-08","checkIn":"2027-03-08T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('ef57b2ec-d26a-4af8-8c8f-121e76867760','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5373-77be-ab8c-60d88caac012','out','gps',0,10,NULL,1804478400000,'{"id":"01a2f845-5373-77be-ab8c-60d88caac012","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5324-716b-9c78-033956356c0a","shiftStartAt":"2027-03-08T00:00:00.000Z","shiftEndAt":"2027-03-08T04:00:00.000Z","date":"2027-03-08","checkIn":"2027-03-08T00:00:00.000Z","checkOut":"2027-03-08T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('093d5d4e-45dd-4a5d-aa7b-47e48914ed2c','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-53ee-75ad-8d09-7e84b1907a25','in','gps',0,10,NULL,1804550400000,'{"id":"01a2f845-53ee-75ad-8d09-7e84b1907a25","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-53ba-7158-b2d6-9e1350de1455","shiftStartAt":"2027-03-09T00:00:00.000Z","shiftEndAt":"2027-03-09T04:00:00.000Z","date":"2027-03-09","checkIn":"2027-03-09T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('38c28fd5-b7ac-4907-9344-d6b29b33d094','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-53ee-75ad-8d09-7e84b1907a25','out','gps',0,10,NULL,1804564800000,'{"id":"01a2f845-53ee-75ad-8d09-7e84b1907a25","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-53ba-7158-b2d6-9e1350de1455","shiftStartAt":"2027-03-09T00:00:00.000Z","shiftEndAt":"2027-03-09T04:00:00.000Z","date":"2027-03-09","checkIn":"2027-03-09T00:00:00.000Z","checkOut":"2027-03-09T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('7ec2f032-e6f2-49d6-b4b2-8206c5639622','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5461-7467-8e38-19f2e42a40a3','in','gps',0,10,NULL,1804636800000,'{"id":"01a2f845-5461-7467-8e38-19f2e42a40a3","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5429-707d-92e4-69e2174373aa","shiftStartAt":"2027-03-10T00:00:00.000Z","shiftEndAt":"2027-03-10T04:00:00.000Z","date":"2027-03-10","checkIn":"2027-03-10T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('a6ce8f90-4ef4-48af-b767-c59fa47d4d2e','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5461-7467-8e38-19f2e42a40a3','out','gps',0,10,NULL,1804651200000,'{"id":"01a2f845-5461-7467-8e38-19f2e42a40a3","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5429-707d-92e4-69e2174373aa","shiftStartAt":"2027-03-10T00:00:00.000Z","shiftEndAt":"2027-03-10T04:00:00.000Z","date":"2027-03-10","checkIn":"2027-03-10T00:00:00.000Z","checkOut":"2027-03-10T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('82fd6690-7c4d-44e8-9fa6-e55d2e02f973','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-54b0-77d2-a5c3-a44039d2a921','in','gps',0,10,NULL,1804723200000,'{"id":"01a2f845-54b0-77d2-a5c3-a44039d2a921","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5490-77eb-8017-58000e17d25a","shiftStartAt":"2027-03-11T00:00:00.000Z","shiftEndAt":"2027-03-11T04:00:00.000Z","date":"2027-03-11","checkIn":"2027-03-11T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('6a8ceae4-eea2-44aa-a1f7-df19ada4200c','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-54b0-77d2-a5c3-a44039d2a921','out','gps',0,10,NULL,1804737600000,'{"id":"01a2f845-54b0-77d2-a5c3-a44039d2a921","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5490-77eb-8017-58000e17d25a","shiftStartAt":"2027-03-11T00:00:00.000Z","shiftEndAt":"2027-03-11T04:00:00.000Z","date":"2027-03-11","checkIn":"2027-03-11T00:00:00.000Z","checkOut":"2027-03-11T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('88cd7c41-416c-478e-a46a-5203327f891b','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-54f8-7549-b786-095047a4c3d0','in','gps',0,10,NULL,1804842000000,'{"id":"01a2f845-54f8-7549-b786-095047a4c3d0","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-54e0-7610-9049-d433ffad310d","shiftStartAt":"2027-03-12T09:00:00.000Z","shiftEndAt":"2027-03-12T17:00:00.000Z","date":"2027-03-12","checkIn":"2027-03-12T09:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":60,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('90cc3331-5971-4056-b602-83e0d8d107c4','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-54f8-7549-b786-095047a4c3d0','out','gps',0,10,NULL,1804870800000,'{"id":"01a2f845-54f8-7549-b786-095047a4c3d0","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-54e0-7610-9049-d433ffad310d","shiftStartAt":"2027-03-12T09:00:00.000Z","shiftEndAt":"2027-03-12T17:00:00.000Z","date":"2027-03-12","checkIn":"2027-03-12T09:00:00.000Z","checkOut":"2027-03-12T17:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":60,"minutes":420,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('67255b2d-c99c-4bc1-b0ef-d83ab9ea932f','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5538-7657-ae47-9035f72e0bb9','in','gps',0,10,NULL,1806624000000,'{"id":"01a2f845-5538-7657-ae47-9035f72e0bb9","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5521-7141-8258-d5e33baa4bcc","shiftStartAt":"2027-04-02T00:00:00.000Z","shiftEndAt":"2027-04-02T04:00:00.000Z","date":"2027-04-02","checkIn":"2027-04-02T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
-INSERT INTO checks VALUES('97e48b77-3e73-48fd-b1b3-9ea04faece0a','01a2f845-527f-77ce-9062-cc74c1471350','01a2f845-5538-7657-ae47-9035f72e0bb9','out','gps',0,10,NULL,1806638400000,'{"id":"01a2f845-5538-7657-ae47-9035f72e0bb9","membershipId":"01a2f845-52f1-7307-9ee2-e5537ab2ac7a","storeId":"01a2f845-5256-7102-978e-a7c4e1a191f0","workerId":"01a2f845-527f-77ce-9062-cc74c1471350","shiftId":"01a2f845-5521-7141-8258-d5e33baa4bcc","shiftStartAt":"2027-04-02T00:00:00.000Z","shiftEndAt":"2027-04-02T04:00:00.000Z","date":"2027-04-02","checkIn":"2027-04-02T00:00:00.000Z","checkOut":"2027-04-02T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('4baa7d97-a725-41c7-9ac7-e817f7f3fc02','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e938-74e6-be74-cd14bc67e58c','in','gps',0,10,NULL,1804464000000,'{"id":"01a2f865-e938-74e6-be74-cd14bc67e58c","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e90f-7399-a8ed-098e31afca26","shiftStartAt":"2027-03-08T00:00:00.000Z","shiftEndAt":"2027-03-08T04:00:00.000Z","date":"2027-03-08","checkIn":"2027-03-08T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('662d5eae-5384-403e-9f2f-2441bbf5d6a6','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e938-74e6-be74-cd14bc67e58c','out','gps',0,10,NULL,1804478400000,'{"id":"01a2f865-e938-74e6-be74-cd14bc67e58c","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e90f-7399-a8ed-098e31afca26","shiftStartAt":"2027-03-08T00:00:00.000Z","shiftEndAt":"2027-03-08T04:00:00.000Z","date":"2027-03-08","checkIn":"2027-03-08T00:00:00.000Z","checkOut":"2027-03-08T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('a6914465-d2ea-4237-b0c5-e5c500a26dcb','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e988-75ce-ba33-ba4ac6315b43','in','gps',0,10,NULL,1804550400000,'{"id":"01a2f865-e988-75ce-ba33-ba4ac6315b43","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e967-760e-905e-8327e2dab0cd","shiftStartAt":"2027-03-09T00:00:00.000Z","shiftEndAt":"2027-03-09T04:00:00.000Z","date":"2027-03-09","checkIn":"2027-03-09T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('66be36dd-ec5c-451c-b17d-52ed9213efe3','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e988-75ce-ba33-ba4ac6315b43','out','gps',0,10,NULL,1804564800000,'{"id":"01a2f865-e988-75ce-ba33-ba4ac6315b43","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e967-760e-905e-8327e2dab0cd","shiftStartAt":"2027-03-09T00:00:00.000Z","shiftEndAt":"2027-03-09T04:00:00.000Z","date":"2027-03-09","checkIn":"2027-03-09T00:00:00.000Z","checkOut":"2027-03-09T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('4d9aa3aa-24dd-4a11-b002-e29905757bd8','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9ca-7394-b8b6-5a5ad3a5a096','in','gps',0,10,NULL,1804636800000,'{"id":"01a2f865-e9ca-7394-b8b6-5a5ad3a5a096","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e9ae-73b6-b4dd-1db42939246a","shiftStartAt":"2027-03-10T00:00:00.000Z","shiftEndAt":"2027-03-10T04:00:00.000Z","date":"2027-03-10","checkIn":"2027-03-10T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('0262fafd-6e86-4c27-9922-3fd5867daca1','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9ca-7394-b8b6-5a5ad3a5a096','out','gps',0,10,NULL,1804651200000,'{"id":"01a2f865-e9ca-7394-b8b6-5a5ad3a5a096","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e9ae-73b6-b4dd-1db42939246a","shiftStartAt":"2027-03-10T00:00:00.000Z","shiftEndAt":"2027-03-10T04:00:00.000Z","date":"2027-03-10","checkIn":"2027-03-10T00:00:00.000Z","checkOut":"2027-03-10T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('2ca95297-6aa2-499a-9dcd-ab8e64e2c176','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9ff-76dc-ab1c-d5df7067a3c8','in','gps',0,10,NULL,1804723200000,'{"id":"01a2f865-e9ff-76dc-ab1c-d5df7067a3c8","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e9e9-7550-9a10-f31125d5a3b5","shiftStartAt":"2027-03-11T00:00:00.000Z","shiftEndAt":"2027-03-11T04:00:00.000Z","date":"2027-03-11","checkIn":"2027-03-11T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('9e91b101-ad27-4b85-a7f9-9460f1862585','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-e9ff-76dc-ab1c-d5df7067a3c8','out','gps',0,10,NULL,1804737600000,'{"id":"01a2f865-e9ff-76dc-ab1c-d5df7067a3c8","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-e9e9-7550-9a10-f31125d5a3b5","shiftStartAt":"2027-03-11T00:00:00.000Z","shiftEndAt":"2027-03-11T04:00:00.000Z","date":"2027-03-11","checkIn":"2027-03-11T00:00:00.000Z","checkOut":"2027-03-11T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('451db898-b1d2-4c7d-8fa4-9767bd541984','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea31-77b3-b3bf-dc2a0d32c447','in','gps',0,10,NULL,1804842000000,'{"id":"01a2f865-ea31-77b3-b3bf-dc2a0d32c447","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-ea1b-730c-850f-52dbe594b9cc","shiftStartAt":"2027-03-12T09:00:00.000Z","shiftEndAt":"2027-03-12T17:00:00.000Z","date":"2027-03-12","checkIn":"2027-03-12T09:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":60,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('4b87a86e-66c4-42aa-8534-bf1dce2784ea','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea31-77b3-b3bf-dc2a0d32c447','out','gps',0,10,NULL,1804870800000,'{"id":"01a2f865-ea31-77b3-b3bf-dc2a0d32c447","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-ea1b-730c-850f-52dbe594b9cc","shiftStartAt":"2027-03-12T09:00:00.000Z","shiftEndAt":"2027-03-12T17:00:00.000Z","date":"2027-03-12","checkIn":"2027-03-12T09:00:00.000Z","checkOut":"2027-03-12T17:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":60,"minutes":420,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('bd6f26ef-2a4d-4e22-8b60-b79d7081291b','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea74-72ab-be39-503fc551745f','in','gps',0,10,NULL,1806624000000,'{"id":"01a2f865-ea74-72ab-be39-503fc551745f","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-ea5f-73bb-a0a9-487a67376d11","shiftStartAt":"2027-04-02T00:00:00.000Z","shiftEndAt":"2027-04-02T04:00:00.000Z","date":"2027-04-02","checkIn":"2027-04-02T00:00:00.000Z","checkOut":null,"inMethod":"gps","outMethod":null,"state":"working","breakMin":0,"minutes":0,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
+INSERT INTO checks VALUES('b875357f-9276-4294-8275-fb9ec2b92134','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','01a2f865-ea74-72ab-be39-503fc551745f','out','gps',0,10,NULL,1806638400000,'{"id":"01a2f865-ea74-72ab-be39-503fc551745f","membershipId":"01a2f865-e8fb-70b3-a169-b7410a678c78","storeId":"01a2f865-e8bc-74b8-9a3a-368866c54c92","workerId":"01a2f865-e8d0-77a1-97ef-bbdc8baa2609","shiftId":"01a2f865-ea5f-73bb-a0a9-487a67376d11","shiftStartAt":"2027-04-02T00:00:00.000Z","shiftEndAt":"2027-04-02T04:00:00.000Z","date":"2027-04-02","checkIn":"2027-04-02T00:00:00.000Z","checkOut":"2027-04-02T04:00:00.000Z","inMethod":"gps","outMethod":"gps","state":"left","breakMin":0,"minutes":240,"late":false,"edited":false,"voided":false,"offline":false,"flags":[]}');
 CREATE TABLE pendingShifts (
   shiftId TEXT PRIMARY KEY REFERENCES shifts (id) ON DELETE CASCADE,
   dueAt INTEGER NOT NULL,
   ownerNotified INTEGER NOT NULL DEFAULT 0 CHECK (ownerNotified IN (0, 1))
 ) STRICT, WITHOUT ROWID;
-INSERT INTO pendingShifts VALUES('01a2f845-55b7-7528-a9b9-9bf48b8d34a4',1806883200000,0);
+INSERT INTO pendingShifts VALUES('01a2f865-ead3-76a1-81dc-d0da7928166b',1806883200000,0);
 CREATE TABLE closedPeriods (
   storeId TEXT NOT NULL REFERENCES stores (id),
   fromDate TEXT NOT NULL,
@@ -264,7 +264,7 @@ CREATE TABLE closedPeriods (
   closedAt INTEGER NOT NULL,
   PRIMARY KEY (storeId, fromDate)
 ) STRICT, WITHOUT ROWID;
-INSERT INTO closedPeriods VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','2027-03-31',1806638400000);
+INSERT INTO closedPeriods VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','2027-03-31',1806638400000);
 CREATE TABLE paidRecords (
   storeId TEXT NOT NULL,
   fromDate TEXT NOT NULL,
@@ -275,11 +275,11 @@ CREATE TABLE paidRecords (
   PRIMARY KEY (storeId, fromDate, attendanceId),
   FOREIGN KEY (storeId, fromDate) REFERENCES closedPeriods ON DELETE CASCADE
 ) STRICT, WITHOUT ROWID;
-INSERT INTO paidRecords VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','01a2f845-5373-77be-ab8c-60d88caac012',1804464000000,1804478400000,0);
-INSERT INTO paidRecords VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','01a2f845-53ee-75ad-8d09-7e84b1907a25',1804550400000,1804564800000,0);
-INSERT INTO paidRecords VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','01a2f845-5461-7467-8e38-19f2e42a40a3',1804636800000,1804651200000,0);
-INSERT INTO paidRecords VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','01a2f845-54b0-77d2-a5c3-a44039d2a921',1804723200000,1804737600000,0);
-INSERT INTO paidRecords VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','01a2f845-54f8-7549-b786-095047a4c3d0',1804842000000,1804870800000,60);
+INSERT INTO paidRecords VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','01a2f865-e938-74e6-be74-cd14bc67e58c',1804464000000,1804478400000,0);
+INSERT INTO paidRecords VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','01a2f865-e988-75ce-ba33-ba4ac6315b43',1804550400000,1804564800000,0);
+INSERT INTO paidRecords VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','01a2f865-e9ca-7394-b8b6-5a5ad3a5a096',1804636800000,1804651200000,0);
+INSERT INTO paidRecords VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','01a2f865-e9ff-76dc-ab1c-d5df7067a3c8',1804723200000,1804737600000,0);
+INSERT INTO paidRecords VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','01a2f865-ea31-77b3-b3bf-dc2a0d32c447',1804842000000,1804870800000,60);
 CREATE TABLE periodEvents (
   id INTEGER PRIMARY KEY,
   storeId TEXT NOT NULL REFERENCES stores (id),
@@ -291,7 +291,7 @@ CREATE TABLE periodEvents (
   reason TEXT CHECK (reason IS NULL OR kind = 'reopened'),
   at INTEGER NOT NULL
 ) STRICT;
-INSERT INTO periodEvents VALUES(1,'01a2f845-5256-7102-978e-a7c4e1a191f0','2027-03-01','closed',344260,NULL,1806638400000);
+INSERT INTO periodEvents VALUES(1,'01a2f865-e8bc-74b8-9a3a-368866c54c92','2027-03-01','closed',344260,NULL,1806638400000);
 CREATE TABLE payAdjustments (
   id TEXT PRIMARY KEY,
   storeId TEXT NOT NULL REFERENCES stores (id),
@@ -305,7 +305,7 @@ CREATE TABLE payAdjustments (
   amount INTEGER NOT NULL CHECK (amount > 0),
   createdAt INTEGER NOT NULL
 ) STRICT;
-INSERT INTO payAdjustments VALUES('01a2f845-5516-73cb-8223-6d0022cfb260','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','2027-03-01','bonus',NULL,60000,1804870800000);
+INSERT INTO payAdjustments VALUES('01a2f865-ea51-70d0-b084-6c92188c40f1','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8fb-70b3-a169-b7410a678c78','2027-03-01','bonus',NULL,60000,1804870800000);
 CREATE TABLE payslips (
   id TEXT PRIMARY KEY,
   storeId TEXT NOT NULL REFERENCES stores (id),
@@ -324,7 +324,7 @@ CREATE TABLE payslips (
   statement TEXT NOT NULL CHECK (json_valid(statement)),
   gross INTEGER NOT NULL AS (statement ->> 'gross') STORED
 ) STRICT;
-INSERT INTO payslips VALUES('01a2f845-559d-76b8-a0fb-b9458efd66a0','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-52f1-7307-9ee2-e5537ab2ac7a','01a2f845-527f-77ce-9062-cc74c1471350','Cafe Moa','2027-03-01','2027-03-31','2027-04-01',1806638400000,NULL,NULL,'{"dayCount":5,"minutes":1380,"hourlyWage":10000,"insurance":"withholding3_3","lines":[{"key":"base","minutes":1380,"amount":230000,"segments":[{"amount":230000,"minutes":1380,"hourlyWage":10000,"percent":100}]},{"key":"night","minutes":240,"amount":20000,"segments":[{"amount":20000,"minutes":240,"hourlyWage":10000,"percent":50}]},{"key":"weeklyAllowance","minutes":1380,"amount":46000,"segments":[{"amount":46000,"minutes":1380,"hourlyWage":10000,"percent":20}]},{"key":"overtime","minutes":0,"amount":0,"segments":[]},{"key":"holiday","minutes":0,"amount":0,"segments":[]}],"weeks":[{"from":"2027-03-08","to":"2027-03-14","dueDate":"2027-03-14","isDeferred":false,"status":"earned","scheduledMinutes":1380,"shiftCount":5,"attendedCount":5,"missedDates":[],"hourlyWage":10000,"amount":46000}],"statutoryDeductions":[{"key":"incomeTax","basis":356000,"percent":3,"amount":10680},{"key":"localIncomeTax","basis":10680,"percent":10,"amount":1060}],"gross":356000,"deductions":11740,"net":344260}');
+INSERT INTO payslips VALUES('01a2f865-eabd-7606-849a-a27a6dae5219','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e8fb-70b3-a169-b7410a678c78','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','Cafe Moa','2027-03-01','2027-03-31','2027-04-01',1806638400000,NULL,NULL,'{"dayCount":5,"minutes":1380,"hourlyWage":10000,"insurance":"withholding3_3","lines":[{"key":"base","minutes":1380,"amount":230000,"segments":[{"amount":230000,"minutes":1380,"hourlyWage":10000,"percent":100}]},{"key":"night","minutes":240,"amount":20000,"segments":[{"amount":20000,"minutes":240,"hourlyWage":10000,"percent":50}]},{"key":"weeklyAllowance","minutes":1380,"amount":46000,"segments":[{"amount":46000,"minutes":1380,"hourlyWage":10000,"percent":20}]},{"key":"overtime","minutes":0,"amount":0,"segments":[]},{"key":"holiday","minutes":0,"amount":0,"segments":[]}],"weeks":[{"from":"2027-03-08","to":"2027-03-14","dueDate":"2027-03-14","isDeferred":false,"status":"earned","scheduledMinutes":1380,"shiftCount":5,"attendedCount":5,"missedDates":[],"hourlyWage":10000,"amount":46000}],"statutoryDeductions":[{"key":"incomeTax","basis":356000,"percent":3,"amount":10680},{"key":"localIncomeTax","basis":10680,"percent":10,"amount":1060}],"gross":356000,"deductions":11740,"net":344260}');
 CREATE TABLE payslipAdjustments (
   payslipId TEXT NOT NULL REFERENCES payslips (id),
   id TEXT NOT NULL,
@@ -333,7 +333,7 @@ CREATE TABLE payslipAdjustments (
   amount INTEGER NOT NULL CHECK (amount > 0),
   PRIMARY KEY (payslipId, id)
 ) STRICT, WITHOUT ROWID;
-INSERT INTO payslipAdjustments VALUES('01a2f845-559d-76b8-a0fb-b9458efd66a0','01a2f845-5516-73cb-8223-6d0022cfb260','bonus',NULL,60000);
+INSERT INTO payslipAdjustments VALUES('01a2f865-eabd-7606-849a-a27a6dae5219','01a2f865-ea51-70d0-b084-6c92188c40f1','bonus',NULL,60000);
 CREATE TABLE calcRuns (
   id TEXT PRIMARY KEY,
   userId TEXT NOT NULL REFERENCES users (id),
@@ -400,11 +400,11 @@ INSERT INTO sqlite_schema(type,name,tbl_name,rootpage,sql)VALUES('table','storeS
 CREATE TABLE IF NOT EXISTS 'storeSearch_data'(id INTEGER PRIMARY KEY, block BLOB);
 INSERT INTO storeSearch_data VALUES(1,X'010507');
 INSERT INTO storeSearch_data VALUES(10,X'000000010101010001010101');
-INSERT INTO storeSearch_data VALUES(137438953473,X'000001c20930303161326638343501020201023135010601010601033232370106010105010435323536010203010437313032010204010439373865010205010c613763346531613139316630010206010463616665010601010701036d6f6101060101080109eba788ed8faceab5ac01060101030106ec849cec9ab80106010102020897b0eb82a8eb8f9901060101040002313001020201013101060101060101320106010105010135010203010137010204010139010205010161010206010163010601010701016d01060101080103eba78801060101030103ec849c0106010102020297b0010601010400033230310102020102313501060101060102323201060101050102353201020301023731010204010239370102050102613701020601026361010601010701026d6f01060101080106eba788ed8fac01060101030106ec849cec9ab80106010102020597b0eb82a801060101040004333031610102020103323237010601010501033532350102030103373130010204010339373801020501036137630102060103636166010601010701036d6f6101060101080109eba788ed8faceab5ac01060101030109ec97b0eb82a8eb8f990106010104040d090a090909110b0a100d0f0708080606060608080a0a090809090707070709090d0d0c090a080808080a0a10');
+INSERT INTO storeSearch_data VALUES(137438953473,X'000001c20930303161326638363501020201023135010601010601033232370106010105010c333638383636633534633932010206010437346238010204010439613361010205010463616665010601010701046538626301020301036d6f6101060101080109eba788ed8faceab5ac01060101030106ec849cec9ab80106010102020897b0eb82a8eb8f9901060101040002313001020201013101060101060101320106010105010133010206010137010204010139010205010163010601010701016501020301016d01060101080103eba78801060101030103ec849c0106010102020297b0010601010400033230310102020102313501060101060102323201060101050102333601020601023734010204010239610102050102636101060101070102653801020301026d6f01060101080106eba788ed8fac01060101030106ec849cec9ab80106010102020597b0eb82a801060101040004333031610102020103323237010601010501033336380102060103373462010204010339613301020501036361660106010107010365386201020301036d6f6101060101080109eba788ed8faceab5ac01060101030109ec97b0eb82a8eb8f990106010104040d090a1109090b090a100d0f0708080606060806080a0a090809090707070907090d0d0c090a0808080a080a10');
 CREATE TABLE IF NOT EXISTS 'storeSearch_idx'(segid, term, pgno, PRIMARY KEY(segid, term)) WITHOUT ROWID;
 INSERT INTO storeSearch_idx VALUES(1,X'',2);
 CREATE TABLE IF NOT EXISTS 'storeSearch_content'(id INTEGER PRIMARY KEY, c0, c1);
-INSERT INTO storeSearch_content VALUES(1,'01a2f845-5256-7102-978e-a7c4e1a191f0','서울 마포구 연남동 227-15 Cafe Moa');
+INSERT INTO storeSearch_content VALUES(1,'01a2f865-e8bc-74b8-9a3a-368866c54c92','서울 마포구 연남동 227-15 Cafe Moa');
 CREATE TABLE IF NOT EXISTS 'storeSearch_docsize'(id INTEGER PRIMARY KEY, sz BLOB);
 INSERT INTO storeSearch_docsize VALUES(1,X'0507');
 CREATE TABLE IF NOT EXISTS 'storeSearch_config'(k PRIMARY KEY, v) WITHOUT ROWID;
@@ -467,8 +467,8 @@ CREATE TABLE channels (
   CHECK ((kind = 'team') = (firstUserId IS NULL)),
   CHECK ((kind = 'direct') = (secondUserId IS NOT NULL))
 ) STRICT;
-INSERT INTO channels VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0','team','01a2f845-5256-7102-978e-a7c4e1a191f0',NULL,NULL,2,1806638400000);
-INSERT INTO channels VALUES('2efb5fce2914b517a28a6afc5d92c73e','direct','01a2f845-5256-7102-978e-a7c4e1a191f0','01a2f845-5200-73ba-9341-b68c8424399b','01a2f845-527f-77ce-9062-cc74c1471350',0,NULL);
+INSERT INTO channels VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92','team','01a2f865-e8bc-74b8-9a3a-368866c54c92',NULL,NULL,2,1806638400000);
+INSERT INTO channels VALUES('dd24cf87e26b17f63ae416261dc26d1d','direct','01a2f865-e8bc-74b8-9a3a-368866c54c92','01a2f865-e897-7634-9e65-76ad7c8a3de4','01a2f865-e8d0-77a1-97ef-bbdc8baa2609',0,NULL);
 CREATE TABLE messages (
   channelId TEXT NOT NULL REFERENCES channels (id) ON DELETE CASCADE,
   -- Counts up by one within the channel, so a client can detect a missed message.
@@ -483,8 +483,8 @@ CREATE TABLE messages (
   UNIQUE (channelId, id),
   CHECK (text != '' OR photoId IS NOT NULL)
 ) STRICT, WITHOUT ROWID;
-INSERT INTO messages VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0',1,'d5c4a7d6-4aef-4062-8194-b1c1bbaf3261','01a2f845-5200-73ba-9341-b68c8424399b','Payslips are out',NULL,1806638400000);
-INSERT INTO messages VALUES('01a2f845-5256-7102-978e-a7c4e1a191f0',2,'6e755f69-6a3e-4e01-854c-ea1c40483b60','01a2f845-527f-77ce-9062-cc74c1471350','감사합니다',NULL,1806638400000);
+INSERT INTO messages VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92',1,'91b59f33-0ba3-46ce-81b7-606c3b6873d6','01a2f865-e897-7634-9e65-76ad7c8a3de4','Payslips are out',NULL,1806638400000);
+INSERT INTO messages VALUES('01a2f865-e8bc-74b8-9a3a-368866c54c92',2,'c90d8337-aa41-4e6c-9f2d-3b8699c4855a','01a2f865-e8d0-77a1-97ef-bbdc8baa2609','감사합니다',NULL,1806638400000);
 CREATE TABLE readMarks (
   channelId TEXT NOT NULL REFERENCES channels (id) ON DELETE CASCADE,
   userId TEXT NOT NULL REFERENCES users (id),
@@ -553,9 +553,11 @@ CREATE INDEX sessionsByUser ON sessions (userId);
 CREATE INDEX sessionsByLastUse ON sessions (lastUsedAt);
 CREATE INDEX storesByOwner ON stores (ownerId);
 CREATE VIEW openStores AS
-SELECT stores.*
-FROM stores JOIN users AS owners ON owners.id = stores.ownerId
-WHERE stores.openToApply = 1 AND stores.archivedAt IS NULL AND owners.deletionRequestedAt IS NULL;
+SELECT * FROM stores
+WHERE openToApply = 1 AND archivedAt IS NULL
+  -- An erased owner's stores are archived, so the list holds only pending deletions.
+  AND ownerId NOT IN (SELECT id FROM users WHERE deletionRequestedAt IS NOT NULL AND erasedAt IS NULL)
+;
 CREATE UNIQUE INDEX oneActiveMembership ON memberships (storeId, workerId) WHERE status = 'active';
 CREATE INDEX membershipsByStore ON memberships (storeId, status, id);
 CREATE INDEX membershipsByLastDay ON memberships (endDate)
