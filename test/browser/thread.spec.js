@@ -4,6 +4,9 @@ import { createWorkplace } from '../support/scenario.js';
 import { expect, test } from './fixtures.js';
 import { findText } from './page.js';
 
+/** FlashList reapplies its initial position on timers, which would undo an earlier scroll. */
+const INITIAL_SCROLL_DURATION_MS = 1000;
+
 function findMessage(page, number) {
   return page.getByRole('log').getByText(`Message ${number}`, { exact: true });
 }
@@ -81,6 +84,7 @@ test('scrolling to the top loads the older page and keeps the position', async (
   openApp,
 }) => {
   const page = await openSeededThread({ api, openApp }, 120);
+  await page.waitForTimeout(INITIAL_SCROLL_DURATION_MS);
   await findMessage(page, 120).hover();
   await page.mouse.wheel(0, -5000);
   await expect(findMessage(page, 70)).toBeVisible();
