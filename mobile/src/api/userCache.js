@@ -76,6 +76,8 @@ export async function openUserCache(storage, userId) {
   });
   // An unreadable cache is discarded by the library, and the server still has the data.
   await restoration.catch(reportError);
+  // The last changes before the app closed may not have been saved, so nothing restored is fresh.
+  await queryClient.invalidateQueries();
 
   async function wipe() {
     isWiped = true;
