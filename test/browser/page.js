@@ -41,7 +41,18 @@ export async function signUpByCode(api, page, { email, role, name }) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
+/** react-native-web gives a modal its dialog role only once it has faded in. */
+async function waitForModalTransition(page) {
+  const modals = page.locator('[aria-modal]');
+  await expect
+    .poll(() =>
+      modals.evaluateAll((all) => all.length === 0 || all.some((modal) => modal.role === 'dialog')),
+    )
+    .toBe(true);
+}
+
 export async function listAxeViolations(page) {
+  await waitForModalTransition(page);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(
     async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
